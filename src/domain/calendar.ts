@@ -1,0 +1,52 @@
+import { DateTime } from 'luxon';
+
+import { MS_PER_DAY, MS_PER_MINUTE, type TimeRange } from './duration';
+import { getZone } from './time-zone';
+
+/** A calendar date in `YYYY-MM-DD` form. String order equals chronological order. */
+export type IsoDate = string;
+
+/** One local calendar day. It lasts 23 or 25 hours at a daylight saving transition. */
+export interface Day extends TimeRange {
+  date: IsoDate;
+}
+
+function formatUtcDate(instant: number): IsoDate {
+  return new Date(instant).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function isIsoDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && DateTime.fromISO(text, { zone: 'utc' }).isValid;
+}
+
+export function getLocalDate(instant: number, timeZone: string): IsoDate {
+  return formatUtcDate(instant + getZone(timeZone).offset(instant) * MS_PER_MINUTE);
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+/** Returns the number of calendar days from `startDate` to `endDate`; negative when reversed. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+}
+
+export function getStartOfDay(date: IsoDate, timeZone: string): number {
+  return DateTime.fromISO(date, { zone: getZone(timeZone) }).toMillis();
+}
+
+export function getDay(date: IsoDate, timeZone: string): Day {
+  return {
+    date,
+    startAt: getStartOfDay(date, timeZone),
+    endAt: getStartOfDay(addDays(date, 1), timeZone),
+  };
+}
+
+/** Returns `dayCount` consecutive days, oldest first, of which the last is `lastDate`. */
+export function getDaysEndingOn(lastDate: IsoDate, dayCount: number, timeZone: string): Day[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    getDay(addDays(lastDate, index + 1 - dayCount), timeZone),
+  );
+}

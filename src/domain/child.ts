@@ -1,0 +1,34 @@
+import type { IsoDate } from './calendar';
+import type { StoredRecord } from './stored-record';
+
+export interface Child extends StoredRecord {
+  name: string | null;
+  birthDate: IsoDate;
+  createdAt: number;
+}
+
+/** Returns `child.name`. Unnamed children are "Baby", numbered when the family has several. */
+export function getChildDisplayName(child: Child, children: readonly Child[]): string {
+  if (child.name !== null) {
+    return child.name;
+  }
+  if (children.length < 2) {
+    return 'Baby';
+  }
+  return `Baby ${children.findIndex(({ id }) => id === child.id) + 1}`;
+}
+
+/** Returns `children` in display order: creation order, with the id as the tie-breaker. */
+export function sortChildren(children: readonly Child[]): Child[] {
+  return [...children].sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
+}
+
+/** Returns the child with `selectedChildId`, or the first child when no child has that id. */
+export function findSelectedChild(
+  children: readonly Child[],
+  selectedChildId: string | null,
+): Child | null {
+  return children.find(({ id }) => id === selectedChildId) ?? children[0] ?? null;
+}
