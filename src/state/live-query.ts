@@ -5,32 +5,34 @@ export interface LiveQueryObserver<Result> {
   onError: (error: unknown) => void;
 }
 
+export interface LiveQuery {
+  /** Repeats the read, as after a failure, and resolves when the observer has been called. */
+  refresh: () => Promise<void>;
+  /** Resolves when the observer has been called for every write committed so far. */
+  waitUntilCurrent: () => Promise<void>;
+  stop: () => void;
+}
+
 /**
- * Runs `read` now and after each write to one of `collectionNames`, and returns the function that
- * stops it. Reads never overlap, so results arrive in order, and the writes that commit during a
- * read cause one further read. A failed read is repeated at the next write.
+ * Runs `read` now and after each write to one of `collectionNames`. Reads never overlap, so results
+ * arrive in order, and all the writes that commit during a read cause one further read.
  */
 export function observeQuery<Result>(
   database: Database,
   collectionNames: readonly CollectionName[],
   read: () => Promise<Result>,
   observer: LiveQueryObserver<Result>,
-): () => void {
+): LiveQuery {
   let isStopped = false;
-  let isReading = false;
   let isStale = false;
+  let pendingRead: Promise<void> | null = null;
 
-  async function refreshResult(): Promise<void> {
-    isStale = true;
-    if (isReading) {
-      return;
-    }
-    isReading = true;
+  async function readUntilCurrent(): Promise<void> {
     while (isStale && !isStopped) {
       isStale = false;
       const [outcome] = await Promise.allSettled([read()]);
       if (isStopped) {
-        return;
+        break;
       }
       if (outcome.status === 'fulfilled') {
         observer.onResult(outcome.value);
@@ -38,18 +40,28 @@ export function observeQuery<Result>(
         observer.onError(outcome.reason);
       }
     }
-    isReading = false;
+    pendingRead = null;
+  }
+
+  function refresh(): Promise<void> {
+    isStale = true;
+    pendingRead ??= readUntilCurrent();
+    return pendingRead;
   }
 
   const unsubscribe = database.subscribeToChanges((collectionName) => {
     if (collectionNames.includes(collectionName)) {
-      void refreshResult();
+      void refresh();
     }
   });
-  void refreshResult();
+  void refresh();
 
-  return () => {
-    isStopped = true;
-    unsubscribe();
+  return {
+    refresh,
+    waitUntilCurrent: () => pendingRead ?? Promise.resolve(),
+    stop() {
+      isStopped = true;
+      unsubscribe();
+    },
   };
 }

@@ -1,0 +1,74 @@
+import { type Entry, type EntryDraft, isOpenTimer } from '@/domain/entry';
+import { validateEntry, validateEntryValues } from '@/domain/entry-validation';
+import { getNextUpdatedAt, type StoredRecord } from '@/domain/stored-record';
+import { assertNoIssues, ValidationError } from '@/domain/validation';
+
+import type { CommandContext } from './command-runner';
+
+async function assertNoOtherOpenTimer({ database }: CommandContext, entry: Entry): Promise<void> {
+  if (!isOpenTimer(entry)) {
+    return;
+  }
+  const openTimers = await database.entries.findOpenTimers();
+  const conflictingTimer = openTimers.find(
+    ({ id, type, childId }) => id !== entry.id && type === entry.type && childId === entry.childId,
+  );
+  if (conflictingTimer) {
+    const message = `childId ${entry.childId} already has the open ${entry.type} ${conflictingTimer.id}`;
+    throw new ValidationError([{ field: 'childId', code: 'conflict', message }]);
+  }
+}
+
+async function writeEntry(context: CommandContext, entry: Entry): Promise<void> {
+  await assertNoOtherOpenTimer(context, entry);
+  await context.database.entries.write([entry]);
+}
+
+export async function getEntry({ database }: CommandContext, id: string): Promise<Entry> {
+  const entry = await database.entries.findById(id);
+  if (!entry) {
+    throw new Error(`no entry has id ${id}`);
+  }
+  return entry;
+}
+
+export async function addEntry<Draft extends EntryDraft>(
+  context: CommandContext,
+  draft: Draft,
+): Promise<Draft & StoredRecord> {
+  const now = context.clock.getNow();
+  assertNoIssues(validateEntry(draft, now));
+  const entry = { ...draft, id: context.createId(), updatedAt: now };
+  await writeEntry(context, entry);
+  return entry;
+}
+
+/** Replaces the values of the entry that has `id` with `draft`. */
+export async function updateEntry<Draft extends EntryDraft>(
+  context: CommandContext,
+  id: string,
+  draft: Draft,
+): Promise<Draft & StoredRecord> {
+  const now = context.clock.getNow();
+  const storedEntry = await getEntry(context, id);
+  assertNoIssues(validateEntry(draft, now, storedEntry));
+  const entry = { ...storedEntry, ...draft, id, updatedAt: getNextUpdatedAt(storedEntry, now) };
+  await writeEntry(context, entry);
+  return entry;
+}
+
+/** Deletes the entry that has `id` and returns the value to pass to `restoreEntry` for Undo. */
+export async function deleteEntry(context: CommandContext, id: string): Promise<Entry> {
+  const entry = await getEntry(context, id);
+  const deletedAt = getNextUpdatedAt(entry, context.clock.getNow());
+  await context.database.entries.write([], [{ id, deletedAt }]);
+  return { ...entry, updatedAt: deletedAt };
+}
+
+/** Undoes a deletion or an update by storing `previousEntry` again as the newest change. */
+export async function restoreEntry(context: CommandContext, previousEntry: Entry): Promise<void> {
+  assertNoIssues(validateEntryValues(previousEntry));
+  const storedEntry = await context.database.entries.findById(previousEntry.id);
+  const updatedAt = getNextUpdatedAt(storedEntry ?? previousEntry, context.clock.getNow());
+  await writeEntry(context, { ...previousEntry, updatedAt });
+}

@@ -1,0 +1,82 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type CommandRunner, createCommandRunner } from '@/commands/command-runner';
+import type { Database } from '@/database/database';
+import { openDatabase } from '@/database/open-database';
+import { readAppData } from '@/database/queries/app-data';
+import type { AppData } from '@/domain/app-data';
+import type { LocaleSettings } from '@/domain/locale-settings';
+import type { Services } from '@/services/services';
+
+import { observeQuery } from './live-query';
+
+export interface AppState extends AppData {
+  localeSettings: LocaleSettings;
+  /** The error of the latest read, or null. While it is set, the other fields may be stale. */
+  readError: unknown;
+}
+
+/** The open database with its command queue and in-memory state. It does not depend on React. */
+export interface AppRuntime {
+  database: Database;
+  store: StoreApi<AppState>;
+  /** Resolves after the command has committed and `store` reflects it. */
+  runCommand: CommandRunner;
+  /** Reads the phone's locale settings and the stored data again. */
+  refreshState: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export type RuntimeServices = Pick<Services, 'clock' | 'localization' | 'createId' | 'sqliteDriver'>;
+
+/** Opens the database and hydrates the store. Rejects, with the database closed, if either fails. */
+export async function startAppRuntime(services: RuntimeServices): Promise<AppRuntime> {
+  const { clock, localization, createId, sqliteDriver } = services;
+  const database = await openDatabase(sqliteDriver);
+  const enqueueCommand = createCommandRunner({ database, clock, localization, createId });
+  const store = createStore<AppState>(() => ({
+    profile: null,
+    children: [],
+    activities: [],
+    currentSession: null,
+    contractions: [],
+    localeSettings: localization.getSettings(),
+    readError: null,
+  }));
+  const appDataQuery = observeQuery(
+    database,
+    ['profile', 'children', 'sessions', 'entries'],
+    () => readAppData(database, clock.getNow()),
+    {
+      onResult: (appData) => store.setState({ ...appData, readError: null }),
+      onError: (readError) => store.setState({ readError }),
+    },
+  );
+
+  async function close(): Promise<void> {
+    appDataQuery.stop();
+    await enqueueCommand(() => database.close());
+  }
+
+  await appDataQuery.waitUntilCurrent();
+  const { readError } = store.getState();
+  if (readError !== null) {
+    await close();
+    throw readError;
+  }
+
+  return {
+    database,
+    store,
+    async runCommand(command) {
+      const result = await enqueueCommand(command);
+      await appDataQuery.waitUntilCurrent();
+      return result;
+    },
+    refreshState() {
+      store.setState({ localeSettings: localization.getSettings() });
+      return appDataQuery.refresh();
+    },
+    close,
+  };
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Child, findSelectedChild } from '@/domain/child';
+import type { ChildActivity } from '@/domain/child-activity';
+import { createDefaultProfile, type Profile } from '@/domain/profile';
+
+import { useRuntime } from './app-context';
+import type { AppState } from './app-runtime';
+
+/** Re-renders when the result of `selector` changes, by shallow comparison. */
+export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
+  return useStore(useRuntime().store, useShallow(selector));
+}
+
+/** Returns the stored profile, or the defaults before Welcome is completed. */
+export function useProfile(): Profile {
+  const profile = useAppState((state) => state.profile);
+  const localeSettings = useAppState((state) => state.localeSettings);
+  return useMemo(
+    () => profile ?? createDefaultProfile(localeSettings, 0),
+    [profile, localeSettings],
+  );
+}
+
+export function useChildren(): readonly Child[] {
+  return useAppState((state) => state.children);
+}
+
+export function useSelectedChild(): Child | null {
+  return useAppState(({ children, profile }) =>
+    findSelectedChild(children, profile?.selectedChildId ?? null),
+  );
+}
+
+export function useChildActivity(childId: string | null): ChildActivity | null {
+  return useAppState(
+    ({ activities }) => activities.find((activity) => activity.childId === childId) ?? null,
+  );
+}
