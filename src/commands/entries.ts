@@ -1,9 +1,15 @@
+import type { ContractionSession } from '@/domain/contraction-session';
 import { type Entry, type EntryDraft, isOpenTimer } from '@/domain/entry';
 import { validateEntry, validateEntryValues } from '@/domain/entry-validation';
 import { getNextUpdatedAt, type StoredRecord } from '@/domain/stored-record';
 import { assertNoIssues, ValidationError } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
+import { reconcileSession } from './labor/reconcile-session';
+import { restoreSession } from './labor/restore-session';
+
+/** What `restoreEntry` needs: the entry, and the session that its deletion left empty, if any. */
+export type RestorableEntry = Entry & { discardedSession?: ContractionSession };
 
 async function assertNoOtherOpenTimer({ database }: CommandContext, entry: Entry): Promise<void> {
   if (!isOpenTimer(entry)) {
@@ -22,6 +28,9 @@ async function assertNoOtherOpenTimer({ database }: CommandContext, entry: Entry
 async function writeEntry(context: CommandContext, entry: Entry): Promise<void> {
   await assertNoOtherOpenTimer(context, entry);
   await context.database.entries.write([entry]);
+  if (entry.type === 'contraction') {
+    await reconcileSession(context, entry.sessionId);
+  }
 }
 
 export async function getEntry({ database }: CommandContext, id: string): Promise<Entry> {
@@ -58,17 +67,27 @@ export async function updateEntry<Draft extends EntryDraft>(
 }
 
 /** Deletes the entry that has `id` and returns the value to pass to `restoreEntry` for Undo. */
-export async function deleteEntry(context: CommandContext, id: string): Promise<Entry> {
+export async function deleteEntry(context: CommandContext, id: string): Promise<RestorableEntry> {
   const entry = await getEntry(context, id);
   const deletedAt = getNextUpdatedAt(entry, context.clock.getNow());
   await context.database.entries.write([], [{ id, deletedAt }]);
-  return { ...entry, updatedAt: deletedAt };
+  const deletedEntry = { ...entry, updatedAt: deletedAt };
+  const discardedSession =
+    entry.type === 'contraction' ? await reconcileSession(context, entry.sessionId) : null;
+  return discardedSession ? { ...deletedEntry, discardedSession } : deletedEntry;
 }
 
 /** Undoes a deletion or an update by storing `previousEntry` again as the newest change. */
-export async function restoreEntry(context: CommandContext, previousEntry: Entry): Promise<void> {
+export async function restoreEntry(
+  context: CommandContext,
+  { discardedSession, ...previousEntry }: RestorableEntry,
+): Promise<void> {
   assertNoIssues(validateEntryValues(previousEntry));
   const storedEntry = await context.database.entries.findById(previousEntry.id);
   const updatedAt = getNextUpdatedAt(storedEntry ?? previousEntry, context.clock.getNow());
-  await writeEntry(context, { ...previousEntry, updatedAt });
+  const entry = { ...previousEntry, updatedAt };
+  if (entry.type === 'contraction' && discardedSession) {
+    entry.sessionId = await restoreSession(context, discardedSession);
+  }
+  await writeEntry(context, entry);
 }
