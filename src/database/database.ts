@@ -2,7 +2,7 @@ import type { Child } from '@/domain/child';
 import type { ContractionSession } from '@/domain/contraction-session';
 import type { TimeRange } from '@/domain/duration';
 import type { Entitlement } from '@/domain/entitlement';
-import type { Entry, EntryType, TimerEntry } from '@/domain/entry';
+import type { Entry, EntryOfType, EntryType, TimerEntry } from '@/domain/entry';
 import type { Profile } from '@/domain/profile';
 import type { StoredRecord, Tombstone } from '@/domain/stored-record';
 
@@ -50,6 +50,14 @@ export interface EntryCollection extends RecordCollection<Entry> {
   findOpenTimers: () => Promise<TimerEntry[]>;
   /** Returns the contractions of a session, oldest first. */
   findBySession: (sessionId: string) => Promise<Entry[]>;
+  /**
+   * Returns the latest entry of `type` that is neither an open timer nor a bottle or pump with no
+   * amount. Sleeps are ordered by their end, other entries by their start.
+   */
+  findLastCompleted: <Type extends EntryType>(
+    type: Type,
+    childId: string | null,
+  ) => Promise<EntryOfType<Type> | null>;
 }
 
 export type CollectionName = 'profile' | 'children' | 'sessions' | 'entries' | 'entitlement';

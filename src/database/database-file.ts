@@ -1,0 +1,34 @@
+import type { SqliteConnection } from '@/services/sqlite-driver';
+
+import { NewerDatabaseError } from './database';
+import { runInTransaction, truncateWriteAheadLog } from './sqlite-storage/shared-connection';
+import type { Table } from './sqlite-storage/table';
+
+/** Stored in `PRAGMA user_version`. Increment it when an earlier release would misread the file. */
+export const DATABASE_VERSION = 1;
+
+/** Refuses a file from a later release before any write, then applies the durability settings. */
+export async function prepareDatabaseFile(connection: SqliteConnection): Promise<void> {
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version', []);
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > DATABASE_VERSION) {
+    throw new NewerDatabaseError(storedVersion, DATABASE_VERSION);
+  }
+  await connection.execute(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
+  );
+  if (storedVersion < DATABASE_VERSION) {
+    await connection.execute(`PRAGMA user_version = ${DATABASE_VERSION}`);
+  }
+  await truncateWriteAheadLog(connection);
+}
+
+/** Deletes every row of `tables` in one transaction. `secure_delete` zeroes the freed pages. */
+export async function eraseTables(
+  connection: SqliteConnection,
+  tables: readonly Table[],
+): Promise<void> {
+  const sql = tables.map(({ sqlName }) => `DELETE FROM ${sqlName}`).join(';\n');
+  await runInTransaction(connection, () => connection.execute(sql));
+  await truncateWriteAheadLog(connection);
+}
