@@ -21,7 +21,7 @@ export function describeTable<Document>(
   schema: RxJsonSchema<Document>,
 ): Table {
   const name = `${collectionName}-${schema.version}`;
-  const primaryField = getPrimaryFieldOfPrimaryKey(schema.primaryKey as string);
+  const primaryField = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
   const indexes = (schema.indexes ?? []).map((index) => toArray(index));
   return {
     name,
