@@ -14,3 +14,12 @@ export function formatGestationalAge({ week, extraDayCount }: PregnancyProgress)
   const weeks = formatCount(week, 'week');
   return extraDayCount === null ? weeks : `${weeks}, ${formatCount(extraDayCount, 'day')}`;
 }
+
+/** Returns "Next week", "In 3 weeks", "Last week" or "3 weeks ago". The two weeks must differ. */
+export function formatRelativeWeek(week: number, currentWeek: number): string {
+  const weekCount = Math.abs(week - currentWeek);
+  if (week > currentWeek) {
+    return weekCount === 1 ? 'Next week' : `In ${weekCount} weeks`;
+  }
+  return weekCount === 1 ? 'Last week' : `${weekCount} weeks ago`;
+}
