@@ -1,0 +1,62 @@
+import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { FIRST_PREGNANCY_WEEK, LAST_PREGNANCY_WEEK } from '@/domain/pregnancy';
+import { SPACING } from '@/theme/spacing';
+
+import { getWeekContent } from './week-content';
+import { WeekRing } from './week-ring';
+
+const MINIMUM_RING_SIZE = 148;
+
+interface WeekBrowserProps {
+  week: number;
+  isCurrentWeek: boolean;
+  onChange: (week: number) => void;
+}
+
+/** The week ring between its two arrows. It grows into the height that the screen leaves free. */
+export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps): ReactElement {
+  const [ringArea, setRingArea] = useState({ width: MINIMUM_RING_SIZE, height: MINIMUM_RING_SIZE });
+  // Other weeks have longer or shorter text. A fixed height keeps the arrows under the thumb.
+  const heightStyle = isCurrentWeek ? styles.flexibleHeight : { height: ringArea.height };
+  return (
+    <View style={[styles.browser, heightStyle]}>
+      <IconButton
+        label="Previous week"
+        glyph={IconChevronLeft}
+        allowsRapidTaps
+        isDisabled={week === FIRST_PREGNANCY_WEEK}
+        onPress={() => onChange(week - 1)}
+      />
+      <View style={styles.ringArea} onLayout={(event) => setRingArea(event.nativeEvent.layout)}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Drawing of ${getWeekContent(week).sizeComparison}`}
+          style={styles.ring}
+        >
+          <WeekRing week={week} size={Math.min(ringArea.width, ringArea.height)} />
+        </View>
+      </View>
+      <IconButton
+        label="Next week"
+        glyph={IconChevronRight}
+        allowsRapidTaps
+        isDisabled={week === LAST_PREGNANCY_WEEK}
+        onPress={() => onChange(week + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  flexibleHeight: { flexGrow: 1, minHeight: MINIMUM_RING_SIZE },
+  ringArea: { flex: 1, alignSelf: 'stretch' },
+  // Absolute, so that the ring's size does not feed back into the area that it is measured from.
+  ring: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});
