@@ -4,15 +4,20 @@ import { parseInstant } from '@test/instants';
 
 import { createDateFormatter } from '../format/date-formatter';
 import { getPregnancyProgress } from '../pregnancy';
-import type { LaborSnapshot } from './call-notice';
-import { formatSummaryText, getSummaryLines, roundMeanInterval } from './labor-text';
+import {
+  formatSummaryText,
+  getSummaryLines,
+  roundMeanInterval,
+  type SummarySnapshot,
+} from './labor-text';
 
 const formatter = createDateFormatter(DEFAULT_LOCALE_SETTINGS);
-const EMPTY_SNAPSHOT: LaborSnapshot = {
+const EMPTY_SNAPSHOT: SummarySnapshot = {
   contractions: [],
   pattern: '511',
   watersBrokeAt: null,
   pregnancyProgress: null,
+  hospitalArrivalAt: null,
   now: parseInstant('2027-01-11T03:25'),
 };
 
@@ -58,6 +63,20 @@ describe('getSummaryLines', () => {
     expect(getSummaryLines(snapshot, formatter)).toContainEqual({
       label: 'Last hour',
       value: expectedValue,
+    });
+  });
+
+  it('keeps the last hour of timing for as long as the parent is at the hospital', () => {
+    const snapshot = {
+      ...EMPTY_SNAPSHOT,
+      contractions: createContractions({ count: 6, durationSeconds: 65, intervalMinutes: 4 }),
+      hospitalArrivalAt: parseInstant('2027-01-11T03:40'),
+      now: parseInstant('2027-01-11T09:00'),
+    };
+
+    expect(getSummaryLines(snapshot, formatter)).toContainEqual({
+      label: 'Last hour timed',
+      value: '6 in 21 minutes',
     });
   });
 });

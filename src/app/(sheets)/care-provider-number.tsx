@@ -1,0 +1,1 @@
+export { CareProviderNumberSheet as default } from '@/features/labor/call/care-provider-number-sheet';

@@ -1,0 +1,1 @@
+export { WhenToCallSheet as default } from '@/features/labor/call/when-to-call-sheet';

@@ -1,0 +1,172 @@
+import IconBuildingHospital from '@tabler/icons-react-native/IconBuildingHospital';
+import IconDroplet from '@tabler/icons-react-native/IconDroplet';
+import IconPlayerStop from '@tabler/icons-react-native/IconPlayerStop';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { changeLaborPattern } from '@/commands/labor/change-pattern';
+import { clearWatersBroke, recordWatersBroke } from '@/commands/labor/waters';
+import { Button } from '@/components/button';
+import { ChoiceGroup, createChoices } from '@/components/choice-group';
+import { Dialog } from '@/components/dialog';
+import { useEnvironment } from '@/components/environment';
+import { ErrorText } from '@/components/error-text';
+import { PressableRow } from '@/components/row';
+import { RowGroup } from '@/components/row-group';
+import { Text } from '@/components/text';
+import { usePerformAction } from '@/components/use-perform-action';
+import { useSubmission } from '@/components/use-submission';
+import { LABOR_PATTERNS, type LaborPattern } from '@/domain/contraction-session';
+import { describePattern, formatRecentInstant, PATTERN_LABELS } from '@/domain/labor/labor-text';
+import { useRunCommand } from '@/state/app-context';
+import { SPACING } from '@/theme/spacing';
+
+import { useLaborState } from '../use-labor-state';
+import { useSessionActions } from './use-session-actions';
+import { WatersForm } from './waters-form';
+
+const PATTERN_CHOICES = createChoices(LABOR_PATTERNS, PATTERN_LABELS);
+
+export type MenuStep = 'options' | 'waters' | 'end-session';
+
+function PatternChoice({ pattern }: { pattern: LaborPattern }): ReactElement {
+  const runCommand = useRunCommand();
+  const { status, submit } = useSubmission();
+
+  function changePattern(nextPattern: LaborPattern): Promise<void> {
+    return submit(async () => {
+      await runCommand((context) => changeLaborPattern(context, nextPattern));
+      return 'saved';
+    });
+  }
+
+  return (
+    <View style={styles.patternChoice}>
+      <Text variant="captionBold" color="textMuted" style={styles.caption}>
+        Pattern to watch for
+      </Text>
+      <ChoiceGroup
+        label="Pattern to watch for"
+        choices={PATTERN_CHOICES}
+        value={pattern}
+        tone="contraction"
+        onChange={changePattern}
+      />
+      <Text variant="caption" color="textMuted" style={styles.caption}>
+        {`${describePattern(pattern)}. Use the one your doctor or midwife gave you.`}
+      </Text>
+      <ErrorText
+        message={status === 'failed' ? 'Couldn’t save. Try again.' : null}
+        align="center"
+      />
+    </View>
+  );
+}
+
+interface SessionMenuProps {
+  step: MenuStep;
+  /** Null closes the menu. */
+  onStepChange: (step: MenuStep | null) => void;
+}
+
+/** Every step returns a `Dialog` at the root, so that the one native modal stays mounted. */
+export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElement {
+  const { clock, formatter } = useEnvironment();
+  const runCommand = useRunCommand();
+  const performAction = usePerformAction();
+  const { markArrival, endSession } = useSessionActions();
+  const { session, pattern, watersBrokeAt } = useLaborState();
+
+  function closeMenu(): void {
+    onStepChange(null);
+  }
+
+  function closeMenuAndRun(action: () => void): void {
+    closeMenu();
+    action();
+  }
+
+  function recordWatersNow(): void {
+    const tappedAt = clock.getNow();
+    performAction(async () => {
+      await runCommand((context) => recordWatersBroke(context, tappedAt));
+      return {
+        message: `Waters broke · ${formatter.formatTime(tappedAt)}`,
+        tone: 'contraction',
+        actions: [
+          { label: 'Adjust', onPress: () => onStepChange('waters') },
+          { label: 'Undo', onPress: () => performAction(() => runCommand(clearWatersBroke)) },
+        ],
+      };
+    });
+  }
+
+  if (step === 'waters' && watersBrokeAt !== null) {
+    return (
+      <Dialog title="When did your waters break?" onDismiss={closeMenu}>
+        <WatersForm watersBrokeAt={watersBrokeAt} onClose={closeMenu} />
+      </Dialog>
+    );
+  }
+  if (step === 'end-session') {
+    return (
+      <Dialog
+        title="End this session?"
+        message="The contractions you timed stay in History. You can start again at any time."
+        onDismiss={closeMenu}
+      >
+        <Button
+          label="End session"
+          tone="contraction"
+          onPress={() => closeMenuAndRun(endSession)}
+        />
+        <Button label="Keep timing" variant="neutral" onPress={closeMenu} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title="Timer options" onDismiss={closeMenu}>
+      <PatternChoice pattern={pattern} />
+      <RowGroup>
+        {watersBrokeAt === null ? (
+          <PressableRow
+            label="Waters broke"
+            description="Saves the time"
+            glyph={IconDroplet}
+            tone="contraction"
+            onPress={() => closeMenuAndRun(recordWatersNow)}
+          />
+        ) : (
+          <PressableRow
+            label="Waters broke"
+            value={formatRecentInstant(watersBrokeAt, clock.getNow(), formatter)}
+            glyph={IconDroplet}
+            tone="contraction"
+            onPress={() => onStepChange('waters')}
+          />
+        )}
+        <PressableRow
+          label="At the hospital"
+          description="Stops the timer and shows a summary"
+          glyph={IconBuildingHospital}
+          tone="contraction"
+          onPress={() => closeMenuAndRun(markArrival)}
+        />
+        {session && (
+          <PressableRow
+            label="End session"
+            glyph={IconPlayerStop}
+            tone="contraction"
+            onPress={() => onStepChange('end-session')}
+          />
+        )}
+      </RowGroup>
+      <Button label="Close" variant="neutral" onPress={closeMenu} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  patternChoice: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  caption: { paddingHorizontal: SPACING.sm },
+});
