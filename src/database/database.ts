@@ -47,6 +47,8 @@ export interface EntryCollection extends RecordCollection<Entry> {
   count: (filter: EntryFilter) => Promise<number>;
   /** Returns, oldest first, the entries that start in `range` or run into it, open or not. */
   findOverlapping: (range: TimeRange, filter?: EntryFilter) => Promise<Entry[]>;
+  /** Equals `findOverlapping` from `startAt` on, and keeps its result in memory for the next call. */
+  findRecent: (startAt: number) => Promise<Entry[]>;
   findOpenTimers: () => Promise<TimerEntry[]>;
   /** Returns the contractions of a session, oldest first. */
   findBySession: (sessionId: string) => Promise<Entry[]>;

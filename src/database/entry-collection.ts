@@ -1,4 +1,4 @@
-import { type FilledMangoQuery, prepareQuery } from 'rxdb/plugins/core';
+import type { FilledMangoQuery } from 'rxdb/plugins/core';
 
 import type { TimeRange } from '@/domain/duration';
 import { type Entry, ENTRY_TYPES, type EntryOfType, isTimerEntry } from '@/domain/entry';
@@ -14,13 +14,15 @@ import {
   NO_SORT_KEY,
   OPEN_LAST_AT,
 } from './entry-document';
+import { cacheRecentEntries } from './recent-entries';
 import type { RecordDocument } from './record-document';
 import {
+  type CollectionContext,
   createRecordCollection,
   getRecords,
+  prepareLazyQuery,
   queryDocuments,
   type StorageInstance,
-  type WriteCoordinator,
 } from './record-collection';
 
 type DocumentQuery = FilledMangoQuery<EntryDocument>;
@@ -65,7 +67,7 @@ function createStartSelector(query: EntryQuery): Selector {
 
 export function createEntryCollection(
   storageInstance: StorageInstance<EntryDocument>,
-  writeCoordinator: WriteCoordinator,
+  context: CollectionContext,
 ): EntryCollection {
   async function findEntries(query: DocumentQuery): Promise<Entry[]> {
     return getRecords(await queryDocuments(storageInstance, query));
@@ -93,9 +95,12 @@ export function createEntryCollection(
     ...createRecordCollection<Entry>(
       storageInstance as StorageInstance<RecordDocument<Entry>>,
       { mapRecord: mapEntry, mapTombstone: mapEntryTombstone },
-      writeCoordinator,
+      context,
     ),
     findOverlapping,
+    findRecent: cacheRecentEntries(storageInstance, context, (startAt) =>
+      findOverlapping({ startAt, endAt: OPEN_LAST_AT }),
+    ),
     find: (query) =>
       findEntries({
         ...createFilterQuery(query, createStartSelector(query)),
@@ -103,7 +108,7 @@ export function createEntryCollection(
         limit: query.limit,
       }),
     async count(filter) {
-      const query = prepareQuery(storageInstance.schema, createFilterQuery(filter, {}));
+      const query = prepareLazyQuery(storageInstance, createFilterQuery(filter, {}));
       return (await storageInstance.count(query)).count;
     },
     async findOpenTimers() {

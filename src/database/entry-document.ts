@@ -94,7 +94,7 @@ export function getCompletedSortKey(entry: Entry): number | null {
   }
 }
 
-function getLastAt(entry: Entry): number {
+export function getLastAt(entry: Entry): number {
   if (!isTimerEntry(entry)) {
     return entry.startAt;
   }

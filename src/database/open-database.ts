@@ -1,15 +1,14 @@
 import type { RxCollection } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 
-import type { StoredRecord } from '@/domain/stored-record';
 import type { SqliteDriver } from '@/services/sqlite-driver';
 
 import type { CollectionName, Database } from './database';
 import { eraseTables, prepareDatabaseFile } from './database-file';
 import { createEntryCollection } from './entry-collection';
-import { createRecordCollection, type WriteCoordinator } from './record-collection';
-import { createRecordMapper, type RecordDocument } from './record-document';
+import type { CollectionContext } from './record-collection';
 import { openRxDatabase } from './rx-database';
+import { createSmallCollection } from './small-collection';
 import { shareConnection, type SharedConnection } from './sqlite-storage/shared-connection';
 import { createSqliteStorage, type SqliteStorage } from './sqlite-storage/sqlite-storage';
 import { describeTable } from './sqlite-storage/table';
@@ -28,26 +27,21 @@ async function createDatabase(
   withConnection: SharedConnection,
 ): Promise<Database> {
   const rxDatabase = await openRxDatabase(storage);
+  const { profile, children, contraction_sessions, entries, entitlement } = rxDatabase.collections;
   const enqueueWrite = createTaskQueue();
   const changes = new Subject<CollectionName>();
+  const erasures = new Subject<void>();
   let pendingClose: Promise<void> | null = null;
 
-  function createWriteCoordinator(name: CollectionName): WriteCoordinator {
-    return { enqueueWrite, onCommit: () => changes.next(name) };
-  }
-
-  function createCollection<T extends StoredRecord>(
-    name: CollectionName,
-    { storageInstance }: RxCollection<RecordDocument<T>>,
-  ) {
-    const mapper = createRecordMapper<T>();
-    return createRecordCollection(storageInstance, mapper, createWriteCoordinator(name));
+  function createContext(name: CollectionName): CollectionContext {
+    return { enqueueWrite, erasures, onCommit: () => changes.next(name) };
   }
 
   async function eraseCollections(): Promise<void> {
     const collections: RxCollection[] = Object.values(rxDatabase.collections);
     const tables = collections.map(({ name, schema }) => describeTable(name, schema.jsonSchema));
     await withConnection((connection) => eraseTables(connection, tables));
+    erasures.next();
     COLLECTION_NAMES.forEach((name) => changes.next(name));
   }
 
@@ -58,14 +52,14 @@ async function createDatabase(
   }
 
   return {
-    profile: createCollection('profile', rxDatabase.profile),
-    children: createCollection('children', rxDatabase.children),
-    sessions: createCollection('sessions', rxDatabase.contraction_sessions),
-    entitlement: createCollection('entitlement', rxDatabase.entitlement),
-    entries: createEntryCollection(
-      rxDatabase.entries.storageInstance,
-      createWriteCoordinator('entries'),
+    profile: createSmallCollection(profile.storageInstance, createContext('profile')),
+    children: createSmallCollection(children.storageInstance, createContext('children')),
+    sessions: createSmallCollection(
+      contraction_sessions.storageInstance,
+      createContext('sessions'),
     ),
+    entitlement: createSmallCollection(entitlement.storageInstance, createContext('entitlement')),
+    entries: createEntryCollection(entries.storageInstance, createContext('entries')),
     subscribeToChanges(listener) {
       const subscription = changes.subscribe(listener);
       return () => subscription.unsubscribe();

@@ -4,9 +4,11 @@ import {
   type FilledMangoQuery,
   getDefaultRevision,
   getDefaultRxDocumentMeta,
-  prepareQuery,
+  getQueryPlan,
+  type PreparedQuery,
   type RxStorageInstance,
 } from 'rxdb/plugins/core';
+import type { Observable } from 'rxjs';
 
 import type { StoredRecord, Tombstone } from '@/domain/stored-record';
 
@@ -21,21 +23,36 @@ import type { TaskQueue } from './task-queue';
  */
 export type StorageInstance<Document> = RxStorageInstance<Document, unknown, unknown>;
 
-export interface WriteCoordinator {
+export interface CollectionContext {
   /** Serializes writes, so that the revisions that a write has read are current when it commits. */
   enqueueWrite: TaskQueue;
   onCommit: () => void;
+  /** Emits after `Database.erase`, which bypasses RxDB's change events. */
+  erasures: Observable<void>;
 }
 
 export function getRecords<T extends StoredRecord>(documents: readonly RecordDocument<T>[]): T[] {
   return documents.map(({ record }) => ensureNotFalsy(record));
 }
 
+/** Like RxDB's `prepareQuery`, but the plan, which the SQLite storage never reads, is lazy. */
+export function prepareLazyQuery<Document>(
+  { schema }: StorageInstance<Document>,
+  query: FilledMangoQuery<Document>,
+): PreparedQuery<Document> {
+  return {
+    query,
+    get queryPlan() {
+      return getQueryPlan(schema, query);
+    },
+  };
+}
+
 export async function queryDocuments<Document>(
   storageInstance: StorageInstance<Document>,
   query: FilledMangoQuery<Document>,
 ): Promise<Document[]> {
-  const { documents } = await storageInstance.query(prepareQuery(storageInstance.schema, query));
+  const { documents } = await storageInstance.query(prepareLazyQuery(storageInstance, query));
   return documents;
 }
 
@@ -51,7 +68,7 @@ function addMetadata<Document extends object>(document: Document, isDeleted: boo
 export function createRecordCollection<T extends StoredRecord>(
   storageInstance: StorageInstance<RecordDocument<T>>,
   { mapRecord, mapTombstone }: DocumentMapper<T>,
-  { enqueueWrite, onCommit }: WriteCoordinator,
+  { enqueueWrite, onCommit }: CollectionContext,
 ): RecordCollection<T> {
   async function findByIds(ids: readonly string[]): Promise<T[]> {
     return getRecords(await storageInstance.findDocumentsById([...ids], false));

@@ -88,10 +88,7 @@ export async function readChildActivities(
     return [];
   }
   const startAt = now - RECENT_DURATION_MS;
-  const entries = await database.entries.findOverlapping({
-    startAt,
-    endAt: Number.MAX_SAFE_INTEGER,
-  });
+  const entries = await database.entries.findRecent(startAt);
   function selectRecentHistory<ChildId extends string | null>(childId: ChildId) {
     return { childId, startAt, entries: entries.filter((entry) => entry.childId === childId) };
   }
