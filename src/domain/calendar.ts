@@ -33,7 +33,9 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 }
 
 export function getStartOfDay(date: IsoDate, timeZone: string): number {
-  return DateTime.fromISO(date, { zone: getZone(timeZone) }).toMillis();
+  const midnight = DateTime.fromISO(date, { zone: getZone(timeZone) });
+  // Midnight occurs twice where daylight saving time ends at 01:00.
+  return Math.min(...midnight.getPossibleOffsets().map((dateTime) => dateTime.toMillis()));
 }
 
 export function getDay(date: IsoDate, timeZone: string): Day {

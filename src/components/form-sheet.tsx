@@ -1,0 +1,82 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
+import { ErrorText } from './error-text';
+import { closeScreen } from './navigation';
+import { Sheet, type SheetProps } from './sheet';
+import { SAVE_FAILURE_MESSAGE, type SubmissionResult, useSubmission } from './use-submission';
+
+type SubmitForm = (save: () => Promise<SubmissionResult>) => void;
+
+interface FormSheetProps extends Omit<SheetProps, 'footer' | 'headerAction' | 'children'> {
+  /** Resolves to `invalid` after showing field errors. A rejection is shown as a failed save. */
+  onSave: () => Promise<SubmissionResult>;
+  /** Makes closing, swiping and Android's back button ask before they discard the input. */
+  hasUnsavedChanges: boolean;
+  /** Null hides the button, for a form whose choices save on tap. */
+  saveLabel?: string | null;
+  /** Runs after a successful save. Defaults to closing the sheet. */
+  onSaved?: () => void;
+  /** `submitForm` runs another write, such as a deletion, that ends the form as Save does. */
+  renderHeaderAction?: (submitForm: SubmitForm) => SheetProps['headerAction'];
+  children: SheetProps['children'] | ((submitForm: SubmitForm) => SheetProps['children']);
+}
+
+/** A sheet with a Save button, which keeps its input when a save fails. */
+export function FormSheet({
+  onSave,
+  hasUnsavedChanges,
+  saveLabel = 'Save',
+  onSaved = closeScreen,
+  renderHeaderAction,
+  children,
+  ...sheetProps
+}: FormSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { status, submit } = useSubmission();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSaved = status === 'saved';
+  const handleSaved = useEffectEvent(onSaved);
+
+  usePreventRemove(hasUnsavedChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) {
+      handleSaved();
+    }
+  }, [isSaved]);
+
+  const footer = (
+    <View>
+      <ErrorText message={status === 'failed' ? SAVE_FAILURE_MESSAGE : null} align="center" />
+      <ErrorText
+        message={status === 'invalid' ? 'Not saved yet – check what’s marked above.' : null}
+        align="center"
+      />
+      {saveLabel !== null && (
+        <Button label={saveLabel} isDisabled={isSaved} onPress={() => submit(onSave)} />
+      )}
+    </View>
+  );
+  return (
+    <Sheet {...sheetProps} headerAction={renderHeaderAction?.(submit)} footer={footer}>
+      {typeof children === 'function' ? children(submit) : children}
+      {blockedAction && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to Home when a link opened this screen with nothing beneath it. */
+export function closeScreen(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+/** Closes every screen and sheet above the tabs and selects Home. */
+export function returnToHome(): void {
+  router.dismissTo('/');
+}

@@ -1,0 +1,108 @@
+import IconX from '@tabler/icons-react-native/IconX';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Tone } from '@/theme/colors';
+import { SCREEN_MARGIN, SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
+
+import { ConfirmationBar } from './confirmation-bar';
+import type { Glyph } from './icon';
+import { IconBadge } from './icon-badge';
+import { IconButton } from './icon-button';
+import { closeScreen } from './navigation';
+import { Text } from './text';
+import { useKeyboardHeight } from './use-keyboard-height';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  glyph?: Glyph;
+  tone?: Tone;
+  /** A button before the close button, such as Delete. */
+  headerAction?: ReactNode;
+  /** Actions pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The content of a `(sheets)` route. It is as tall as its content, and scrolls when that is too tall. */
+export function Sheet({
+  title,
+  subtitle,
+  glyph,
+  tone = 'accent',
+  headerAction,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardHeight();
+  // UIKit adds the bottom inset to a sheet's height by itself.
+  const bottomPadding = Platform.OS === 'ios' || keyboardHeight > 0 ? 0 : insets.bottom;
+  const reservedBottomHeight = Math.max(keyboardHeight, insets.bottom - bottomPadding);
+  const sheetStyle = {
+    backgroundColor: colors.background,
+    maxHeight: windowHeight - insets.top - SPACING.xl - reservedBottomHeight,
+    paddingBottom: bottomPadding + SPACING.md,
+  };
+  return (
+    <View style={[styles.sheet, sheetStyle]}>
+      <View collapsable={false} style={styles.header}>
+        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        {glyph && <IconBadge glyph={glyph} tone={tone} size={48} />}
+        <View style={styles.titles}>
+          <Text role="heading" variant={title.length > 12 ? 'heading' : 'title'} maximumScale={1.2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted" maximumScale={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {headerAction}
+        <IconButton label="Close" glyph={IconX} onPress={closeScreen} />
+      </View>
+      <View collapsable={false} style={styles.body}>
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        <ConfirmationBar showsOnlyFailures />
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { width: '100%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 22,
+    paddingBottom: SPACING.md,
+  },
+  grabber: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: '50%',
+    marginLeft: -18,
+    width: 36,
+    height: 5,
+    borderRadius: 3,
+  },
+  titles: { flex: 1, paddingLeft: SPACING.xs },
+  body: { flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+});

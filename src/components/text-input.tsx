@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import { TOUCH_TARGET_SIZE } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
+import { getTextStyle, type TextVariant } from '@/theme/typography';
+
+export interface TextInputProps extends NativeTextInputProps {
+  label: string;
+  variant?: TextVariant;
+}
+
+/** A themed input without a visible label. Forms use `TextField` or `AmountField`. */
+export function TextInput({
+  label,
+  variant = 'bodyBold',
+  style,
+  ...props
+}: TextInputProps): ReactElement {
+  const { colors, fontScale, isDark } = useTheme();
+  // iOS misplaces single-line input text that has a line height.
+  const textStyle = { ...getTextStyle(variant, fontScale), lineHeight: undefined };
+  return (
+    <NativeTextInput
+      aria-label={label}
+      allowFontScaling={false}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      style={[styles.input, textStyle, { color: colors.text }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, padding: 0 },
+});

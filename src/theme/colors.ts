@@ -1,0 +1,92 @@
+export const LIGHT_COLORS = {
+  background: '#FBF6EF',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F2EADF',
+  border: '#E7DDD0',
+  text: '#2A2333',
+  textMuted: '#675E70',
+  primary: '#4B3A66',
+  onPrimary: '#FFF8F1',
+  danger: '#B3261E',
+  contraction: '#A0432B',
+  contractionSurface: '#FBE3D8',
+  nursing: '#A63A5B',
+  nursingSurface: '#FBE2E6',
+  bottle: '#8A5208',
+  bottleSurface: '#FCEBCB',
+  pump: '#17656B',
+  pumpSurface: '#D8EEEB',
+  sleep: '#47479F',
+  sleepSurface: '#E4E2F8',
+  diaper: '#3D6629',
+  diaperSurface: '#E3EFD3',
+  contractionFill: '#A8482F',
+  growth: '#7A4A8C',
+  growthSurface: '#F1E3F4',
+  medicine: '#285E8E',
+  medicineSurface: '#DCEAF7',
+  temperature: '#9C4A1A',
+  temperatureSurface: '#FBE6D4',
+  accent: '#4B3A66',
+  accentSurface: '#E4E2F8',
+  dangerSurface: '#FBE4E0',
+  scrim: '#2A233366',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorName, string>;
+
+export const DARK_COLORS: Colors = {
+  background: '#110E15',
+  surface: '#1C1822',
+  surfaceMuted: '#27222F',
+  border: '#302A39',
+  text: '#E8DCCD',
+  textMuted: '#A399AA',
+  primary: '#463C63',
+  onPrimary: '#FBE9DA',
+  danger: '#F0968C',
+  contraction: '#EFA184',
+  contractionSurface: '#35201D',
+  nursing: '#E99BB0',
+  nursingSurface: '#321D27',
+  bottle: '#E3B56E',
+  bottleSurface: '#2F2418',
+  pump: '#83C6C2',
+  pumpSurface: '#162A2C',
+  sleep: '#AEACF0',
+  sleepSurface: '#222140',
+  diaper: '#A9C98B',
+  diaperSurface: '#1F2919',
+  contractionFill: '#84422F',
+  growth: '#D2A8E0',
+  growthSurface: '#2B1E31',
+  medicine: '#96BFE6',
+  medicineSurface: '#182534',
+  temperature: '#EBAE83',
+  temperatureSurface: '#33231A',
+  accent: '#C4B8EC',
+  accentSurface: '#262240',
+  dangerSurface: '#371C1C',
+  scrim: '#000000A6',
+};
+
+/** Each tone is a text color with a matching `…Surface` background. Every entry type is a tone. */
+export const TONES = [
+  'accent',
+  'danger',
+  'contraction',
+  'nursing',
+  'bottle',
+  'pump',
+  'sleep',
+  'diaper',
+  'growth',
+  'medicine',
+  'temperature',
+] as const;
+export type Tone = (typeof TONES)[number];
+
+export function getSurfaceName(tone: Tone): ColorName {
+  return `${tone}Surface`;
+}
