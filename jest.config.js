@@ -26,12 +26,12 @@ const sharedConfig = {
   ],
 };
 
-function createScreenProject(displayName, preset) {
+// `watchPlugins` is a global option, which a project must not repeat.
+function createScreenProject(displayName, { watchPlugins: _, ...preset }) {
   return {
     ...preset,
     ...sharedConfig,
     displayName,
-    watchPlugins: undefined,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver',

@@ -11,6 +11,8 @@ import type { Services } from '@/services/services';
 import { observeQuery } from './live-query';
 
 export interface AppState extends AppData {
+  /** Follows `profile.selectedChildId`, except that a link can change it without a write. */
+  selectedChildId: string | null;
   localeSettings: LocaleSettings;
   /** The error of the latest read, or null. While it is set, the other fields may be stale. */
   readError: unknown;
@@ -24,10 +26,22 @@ export interface AppRuntime {
   runCommand: CommandRunner;
   /** Reads the phone's locale settings and the stored data again. */
   refreshState: () => Promise<void>;
+  /** Selects a child, or the pregnancy for a null `childId`, in memory only. */
+  showChild: (childId: string | null) => void;
   close: () => Promise<void>;
 }
 
-export type RuntimeServices = Pick<Services, 'clock' | 'localization' | 'createId' | 'sqliteDriver'>;
+export type RuntimeServices = Pick<
+  Services,
+  'clock' | 'localization' | 'createId' | 'sqliteDriver'
+>;
+
+function applyAppData(state: AppState, appData: AppData): AppState {
+  const storedChildId = appData.profile?.selectedChildId ?? null;
+  const hasSelectionChanged = storedChildId !== state.profile?.selectedChildId;
+  const selectedChildId = hasSelectionChanged ? storedChildId : state.selectedChildId;
+  return { ...state, ...appData, selectedChildId, readError: null };
+}
 
 /** Opens the database and hydrates the store. Rejects, with the database closed, if either fails. */
 export async function startAppRuntime(services: RuntimeServices): Promise<AppRuntime> {
@@ -40,6 +54,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
     activities: [],
     currentSession: null,
     contractions: [],
+    selectedChildId: null,
     localeSettings: localization.getSettings(),
     readError: null,
   }));
@@ -48,7 +63,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
     ['profile', 'children', 'sessions', 'entries'],
     () => readAppData(database, clock.getNow()),
     {
-      onResult: (appData) => store.setState({ ...appData, readError: null }),
+      onResult: (appData) => store.setState((state) => applyAppData(state, appData)),
       onError: (readError) => store.setState({ readError }),
     },
   );
@@ -77,6 +92,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
       store.setState({ localeSettings: localization.getSettings() });
       return appDataQuery.refresh();
     },
+    showChild: (childId) => store.setState({ selectedChildId: childId }),
     close,
   };
 }

@@ -29,8 +29,17 @@ export function useChildren(): readonly Child[] {
 }
 
 export function useSelectedChild(): Child | null {
-  return useAppState(({ children, profile }) =>
-    findSelectedChild(children, profile?.selectedChildId ?? null),
+  return useAppState(({ children, selectedChildId }) =>
+    findSelectedChild(children, selectedChildId),
+  );
+}
+
+/** Returns the child whose Home is shown, or null for the pregnancy Home and the neutral Home. */
+export function useHomeChild(): Child | null {
+  return useAppState(({ profile, children, selectedChildId }) =>
+    profile?.stage === 'newborn'
+      ? findSelectedChild(children, selectedChildId)
+      : (children.find(({ id }) => id === selectedChildId) ?? null),
   );
 }
 

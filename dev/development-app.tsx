@@ -1,0 +1,18 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { AppRoot } from '@/app-root';
+
+import { createDevelopmentServices } from './development-services';
+import { loadScenario } from './load-scenario';
+import { consumePreviewOption } from './preview-options';
+
+export async function createDevelopmentApp(): Promise<ComponentType> {
+  const services = createDevelopmentServices();
+  const scenarioName = consumePreviewOption('scenario') ?? process.env.EXPO_PUBLIC_SCENARIO;
+  if (scenarioName !== undefined) {
+    await loadScenario(scenarioName, services);
+  }
+  return function DevelopmentApp(): ReactElement {
+    return <AppRoot services={services} />;
+  };
+}

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromiumPath(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!chromiumPath) {
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}, and CHROMIUM_PATH is not set`,
+    );
+  }
+  return chromiumPath;
+}

@@ -1,0 +1,48 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type NativeStackNavigationOptions,
+  Stack,
+  ThemeProvider,
+} from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useAppState } from '@/state/app-state-hooks';
+import { RADIUS } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'formSheet',
+  sheetAllowedDetents: 'fitToContents',
+  sheetCornerRadius: RADIUS.sheet,
+};
+
+export function RootStack(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const hasProfile = useAppState((state) => state.profile !== null);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationColors = {
+    ...baseTheme.colors,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+  };
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <Stack
+        screenOptions={({ route }) =>
+          route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+        }
+      >
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}
