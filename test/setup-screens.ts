@@ -3,6 +3,9 @@ import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
 
+// Reanimated 4.5's mock lacks this hook. Remove this line when a release adds it.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 configure({ asyncUtilTimeout: 10_000 });
 
 const printWarning = console.warn;
