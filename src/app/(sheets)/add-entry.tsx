@@ -1,0 +1,1 @@
+export { AddEntrySheet as default } from '@/features/entry-editor/add-entry-sheet';

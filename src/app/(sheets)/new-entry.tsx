@@ -1,0 +1,1 @@
+export { NewEntrySheet as default } from '@/features/entry-editor/new-entry-sheet';

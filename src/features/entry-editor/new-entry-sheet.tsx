@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import type { EntryChanges } from '@/domain/editing/entry-changes';
+import { createEntryTemplate } from '@/domain/editing/entry-template';
+import { ENTRY_TYPES } from '@/domain/entry';
+import { useServices } from '@/state/app-context';
+import {
+  useAppState,
+  useChildActivity,
+  useChildren,
+  useSelectedChild,
+} from '@/state/app-state-hooks';
+
+import { EntryEditor } from './entry-editor';
+import { UnavailableSheet } from './unavailable-sheet';
+
+type NewEntryParameters = Partial<Record<'type' | 'childId' | 'medicineName', string | string[]>>;
+
+/** Without a `childId` parameter the entry is for the selected child. */
+export function NewEntrySheet(): ReactElement {
+  const parameters: NewEntryParameters = useLocalSearchParams();
+  const { clock } = useServices();
+  const [openedAt] = useState(clock.getNow);
+  const [changes, setChanges] = useState<EntryChanges>({});
+  const hasProfile = useAppState(({ profile }) => profile !== null);
+  const children = useChildren();
+  const selectedChild = useSelectedChild();
+  const requestedChildId = changes.childId ?? (parameters.childId || selectedChild?.id);
+  const child = children.find(({ id }) => id === requestedChildId);
+  const activity = useChildActivity(child?.id ?? null);
+
+  const type = ENTRY_TYPES.find((entryType) => entryType === parameters.type);
+  if (!type || !hasProfile) {
+    return (
+      <UnavailableSheet title="Nothing to add" message="Go back and tap + to choose what to add." />
+    );
+  }
+  const template = createEntryTemplate(type, {
+    now: openedAt,
+    childId: child?.id ?? null,
+    lastBottleWithAmount: activity?.lastBottleWithAmount ?? null,
+    lastPumpWithAmount: activity?.lastPumpWithAmount ?? null,
+    medicineName: typeof parameters.medicineName === 'string' ? parameters.medicineName : '',
+  });
+  if (!template) {
+    const message =
+      children.length === 0
+        ? 'Add your baby in Settings first, then you can log this.'
+        : 'This child is no longer in the app. Go back and tap + to add an entry.';
+    return <UnavailableSheet title="No child to log for" message={message} />;
+  }
+  return <EntryEditor originalEntry={template} changes={changes} onChange={setChanges} />;
+}
