@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/theme/colors';
-import { SCREEN_MARGIN, SPACING } from '@/theme/spacing';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { ConfirmationBar } from './confirmation-bar';
@@ -46,6 +46,7 @@ export function Sheet({
   const reservedBottomHeight = Math.max(keyboardHeight, insets.bottom - bottomPadding);
   const sheetStyle = {
     backgroundColor: colors.background,
+    borderColor: colors.border,
     maxHeight: windowHeight - insets.top - SPACING.xl - reservedBottomHeight,
     paddingBottom: bottomPadding + SPACING.md,
   };
@@ -83,7 +84,12 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { width: '100%' },
+  sheet: {
+    width: '100%',
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -36,6 +36,7 @@ export function TextField({
         <View style={[styles.valueRow, !isStacked && styles.inlineValueRow]}>
           <TextInput
             label={accessibilityLabel}
+            numberOfLines={isEmpty ? 1 : undefined}
             variant={isEmpty || inputProps.multiline ? 'body' : 'bodyBold'}
             style={[
               styles.input,

@@ -38,5 +38,10 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, padding: 0 },
+  input: {
+    position: 'relative',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: 0,
+  },
 });
