@@ -30,7 +30,7 @@ export const LONG_TIMER_THRESHOLD_MS = MS_PER_DAY;
 /** Far enough past every valid `startAt` that an open timer is always a long timer. */
 export const OPEN_LAST_AT = 2 * INSTANT_RANGE.maximum;
 
-/** Written in full: RxDB would otherwise add `_deleted` and `id` itself. */
+/** As a query names them. A schema omits the leading `_deleted`, which RxDB adds. */
 export const ENTRY_INDEXES = {
   byStart: ['_deleted', 'startAt', 'id'],
   byType: ['_deleted', 'type', 'startAt', 'id'],
@@ -71,7 +71,7 @@ export const ENTRY_SCHEMA: RxJsonSchema<EntryDocument> = {
     'isLongTimer',
     'completedSortKey',
   ],
-  indexes: Object.values(ENTRY_INDEXES),
+  indexes: Object.values(ENTRY_INDEXES).map((fields) => fields.slice(1)),
 };
 
 /**
