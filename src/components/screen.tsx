@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -26,6 +26,7 @@ interface ScreenProps {
   /** True when an illustration runs under the status bar; the content then gets no margin. */
   isFullBleed?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function Screen({
   hasTabBar = false,
   isFullBleed = false,
   contentStyle,
+  scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -52,6 +54,7 @@ export function Screen({
         <View style={styles.fill}>
           {isScrollable ? (
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, !isFullBleed && styles.margin, contentStyle]}
             >
