@@ -1,11 +1,8 @@
-import { router } from 'expo-router';
-import { Button } from '@/components/button';
 import type { ReactElement } from 'react';
 
 import { ChildSwitcher } from '@/components/child-switcher';
-import { EmptyState } from '@/components/empty-state';
-import { Screen } from '@/components/screen';
 import { LiveSessionCard } from '@/features/labor/live-session-card';
+import { NewbornHomeScreen } from '@/features/newborn/newborn-home-screen';
 import { PregnancyHomeScreen } from '@/features/pregnancy/pregnancy-home-screen';
 import { useHomeChild } from '@/state/app-state-hooks';
 import { useChildSwitcher } from '@/state/use-child-switcher';
@@ -17,5 +14,5 @@ export default function HomeRoute(): ReactElement {
   if (child === null) {
     return <PregnancyHomeScreen sessionCard={<LiveSessionCard />} switcher={switcher} />;
   }
-  return <Screen hasTabBar header={switcher}><EmptyState title="Home" message={child?.name ?? 'Pregnancy'}><Button label="Probe" onPress={() => router.push('/probe')} /></EmptyState></Screen>;
+  return <NewbornHomeScreen child={child} switcher={switcher} />;
 }

@@ -5,7 +5,13 @@ import { DEFAULT_NOW } from '@test/instants';
 
 import { createCommandRunner } from '../command-runner';
 import { restoreEntry } from '../entries';
-import { discardNursing, endNursing, startNursing, toggleNursingSide } from './nursing';
+import {
+  discardNursing,
+  endNursing,
+  endNursingAt,
+  startNursing,
+  toggleNursingSide,
+} from './nursing';
 import { moveTimerStart } from './open-timers';
 
 let context: TestCommandContext;
@@ -81,7 +87,7 @@ describe('a feed started on the left', () => {
   it('ends at the given time when it was forgotten', async () => {
     advanceMinutes(180);
 
-    const { timer } = await endNursing(context, CHILD_ID, DEFAULT_NOW + 20 * MS_PER_MINUTE);
+    const { timer } = await endNursingAt(context, CHILD_ID, DEFAULT_NOW + 20 * MS_PER_MINUTE);
 
     expect(timer.leftSeconds).toBe(1200);
   });
@@ -90,7 +96,7 @@ describe('a feed started on the left', () => {
     ['before-start', DEFAULT_NOW - 1],
     ['in-future', DEFAULT_NOW + 1],
   ])('rejects an end with the issue %s', async (code, endAt) => {
-    await expect(endNursing(context, CHILD_ID, endAt)).rejects.toMatchObject({
+    await expect(endNursingAt(context, CHILD_ID, endAt)).rejects.toMatchObject({
       issues: [{ code }],
     });
   });

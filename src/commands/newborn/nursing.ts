@@ -1,5 +1,4 @@
 import type { Entry, NursingFeed, NursingSide } from '@/domain/entry';
-import { validateEntry } from '@/domain/entry-validation';
 import {
   activateSide,
   createNursingDraft,
@@ -8,7 +7,6 @@ import {
   pauseActiveSide,
 } from '@/domain/newborn/nursing-timer';
 import { getNextUpdatedAt } from '@/domain/stored-record';
-import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from '../command-runner';
 import { addEntry, deleteEntry, updateEntry } from '../entries';
@@ -19,23 +17,9 @@ export function startNursing(
   context: CommandContext,
   childId: string,
   side: NursingSide,
+  startAt = context.clock.getNow(),
 ): Promise<NursingFeed> {
-  return addEntry(context, createNursingDraft(childId, side, context.clock.getNow()));
-}
-
-/** Runs `side` of the child's open feed, which may be paused or running on the other side. */
-export async function switchNursingSide(
-  context: CommandContext,
-  childId: string,
-  side: NursingSide,
-): Promise<NursingFeed> {
-  const feed = await getOpenTimer(context, childId, 'nursing');
-  return updateEntry(context, feed.id, activateSide(feed, side, context.clock.getNow()));
-}
-
-export async function pauseNursing(context: CommandContext, childId: string): Promise<NursingFeed> {
-  const feed = await getOpenTimer(context, childId, 'nursing');
-  return updateEntry(context, feed.id, pauseActiveSide(feed, context.clock.getNow()));
+  return addEntry(context, createNursingDraft(childId, side, startAt));
 }
 
 /** Starts a feed on `side`, pauses `side` if it is running, or else switches to it. */
@@ -43,30 +27,40 @@ export async function toggleNursingSide(
   context: CommandContext,
   childId: string,
   side: NursingSide,
+  tappedAt = context.clock.getNow(),
 ): Promise<{ feed: NursingFeed; isNewFeed: boolean }> {
   const openFeed = await findOpenTimer(context, childId, 'nursing');
   if (!openFeed) {
-    return { feed: await startNursing(context, childId, side), isNewFeed: true };
+    return { feed: await startNursing(context, childId, side, tappedAt), isNewFeed: true };
   }
-  if (openFeed.activeSide === side) {
-    return { feed: await pauseNursing(context, childId), isNewFeed: false };
-  }
-  return { feed: await switchNursingSide(context, childId, side), isNewFeed: false };
+  const changedFeed =
+    openFeed.activeSide === side
+      ? pauseActiveSide(openFeed, tappedAt)
+      : activateSide(openFeed, side, tappedAt);
+  return { feed: await updateEntry(context, openFeed.id, changedFeed), isNewFeed: false };
 }
 
-/** Ends the child's open feed at `endAt`, which defaults to the current time. */
+/** Ends the child's open feed at a time that the user chose, which is validated. */
+export async function endNursingAt(
+  context: CommandContext,
+  childId: string,
+  endAt: number,
+): Promise<EndedTimer<NursingFeed>> {
+  const feed = await getOpenTimer(context, childId, 'nursing');
+  // `finishNursing` moves an early end to the start, so the chosen value is restored for validation.
+  const timer = await updateEntry(context, feed.id, { ...finishNursing(feed, endAt), endAt });
+  return { timer, previousTimer: feed };
+}
+
+/** Ends the child's open feed with the side times that it has at `tappedAt`. */
 export async function endNursing(
   context: CommandContext,
   childId: string,
-  endAt?: number,
+  tappedAt = context.clock.getNow(),
 ): Promise<EndedTimer<NursingFeed>> {
   const feed = await getOpenTimer(context, childId, 'nursing');
-  const now = context.clock.getNow();
-  if (endAt !== undefined) {
-    assertNoIssues(validateEntry({ ...feed, endAt }, now, feed));
-  }
-  const endedFeed = endAt === undefined ? finishNursingNow(feed, now) : finishNursing(feed, endAt);
-  const timer = { ...endedFeed, updatedAt: getNextUpdatedAt(feed, now) };
+  const updatedAt = getNextUpdatedAt(feed, context.clock.getNow());
+  const timer = { ...finishNursingNow(feed, tappedAt), updatedAt };
   // `updateEntry` would reject the future end that a backward clock change produces.
   await context.database.entries.write([timer]);
   return { timer, previousTimer: feed };

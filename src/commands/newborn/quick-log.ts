@@ -6,25 +6,26 @@ import { addEntry } from '../entries';
 export type BottleValues = Pick<BottleFeed, 'amountMl' | 'contents'>;
 export type PumpValues = Pick<PumpSession, 'leftMl' | 'rightMl' | 'totalMl' | 'durationMinutes'>;
 
-/** Logs a bottle at the current time. An earlier entry can be passed; its note is not copied. */
+/** An earlier bottle can be passed for the values; its note is not copied. */
 export function logBottleFeed(
   context: CommandContext,
   childId: string,
   { amountMl, contents }: BottleValues,
+  startAt = context.clock.getNow(),
 ): Promise<BottleFeed> {
-  const startAt = context.clock.getNow();
   return addEntry(context, { type: 'bottle', childId, startAt, amountMl, contents, note: null });
 }
 
-/** Logs pumping at the current time. An earlier entry can be passed; its note is not copied. */
+/** An earlier session can be passed for the values; its note is not copied. */
 export function logPumpSession(
   context: CommandContext,
   { leftMl, rightMl, totalMl, durationMinutes }: PumpValues,
+  startAt = context.clock.getNow(),
 ): Promise<PumpSession> {
   return addEntry(context, {
     type: 'pump',
     childId: null,
-    startAt: context.clock.getNow(),
+    startAt,
     leftMl,
     rightMl,
     totalMl,
@@ -37,8 +38,8 @@ export function logDiaper(
   context: CommandContext,
   childId: string,
   kind: DiaperKind,
+  startAt = context.clock.getNow(),
 ): Promise<Diaper> {
-  const startAt = context.clock.getNow();
   const values = { kind, stoolColor: null, note: null };
   return addEntry(context, { type: 'diaper', childId, startAt, ...values });
 }

@@ -5,7 +5,7 @@ import { DEFAULT_NOW } from '@test/instants';
 
 import { restoreEntry } from '../entries';
 import { moveTimerStart } from './open-timers';
-import { confirmSleepContinues, endSleep, startSleep } from './sleep';
+import { confirmSleepContinues, endSleep, endSleepAt, startSleep } from './sleep';
 
 let context: TestCommandContext;
 
@@ -28,7 +28,7 @@ describe('startSleep', () => {
   });
 });
 
-describe('endSleep', () => {
+describe('endSleep and endSleepAt', () => {
   it('ends at the current time by default', async () => {
     context.clock.advance(MS_PER_HOUR);
 
@@ -42,7 +42,7 @@ describe('endSleep', () => {
   it('ends a forgotten sleep at the given time', async () => {
     context.clock.advance(15 * MS_PER_HOUR);
 
-    const { timer } = await endSleep(context, CHILD_ID, DEFAULT_NOW + 2 * MS_PER_HOUR);
+    const { timer } = await endSleepAt(context, CHILD_ID, DEFAULT_NOW + 2 * MS_PER_HOUR);
 
     expect(timer.endAt).toBe(DEFAULT_NOW + 2 * MS_PER_HOUR);
   });
@@ -59,7 +59,9 @@ describe('endSleep', () => {
     ['before-start', DEFAULT_NOW - 1],
     ['in-future', DEFAULT_NOW + 1],
   ])('rejects an end with the issue %s', async (code, endAt) => {
-    await expect(endSleep(context, CHILD_ID, endAt)).rejects.toMatchObject({ issues: [{ code }] });
+    await expect(endSleepAt(context, CHILD_ID, endAt)).rejects.toMatchObject({
+      issues: [{ code }],
+    });
   });
 
   it("leaves the other child's sleep open", async () => {

@@ -5,23 +5,32 @@ import { addEntry, updateEntry } from '../entries';
 import { type EndedTimer, getOpenTimer } from './open-timers';
 
 /** Rejects with a `conflict` issue when the child already has an open sleep. */
-export function startSleep(context: CommandContext, childId: string): Promise<Sleep> {
-  const startAt = context.clock.getNow();
+export function startSleep(
+  context: CommandContext,
+  childId: string,
+  startAt = context.clock.getNow(),
+): Promise<Sleep> {
   return addEntry(context, { type: 'sleep', childId, startAt, endAt: null, note: null });
 }
 
-/** Ends the child's open sleep at `endAt`, which defaults to the current time. */
+/** Ends the child's open sleep at a time that the user chose, which is validated. */
+export async function endSleepAt(
+  context: CommandContext,
+  childId: string,
+  endAt: number,
+): Promise<EndedTimer<Sleep>> {
+  const sleep = await getOpenTimer(context, childId, 'sleep');
+  return { timer: await updateEntry(context, sleep.id, { ...sleep, endAt }), previousTimer: sleep };
+}
+
+/** Ends the child's open sleep at `tappedAt`, or at its start if the clock has moved backward. */
 export async function endSleep(
   context: CommandContext,
   childId: string,
-  endAt?: number,
+  tappedAt = context.clock.getNow(),
 ): Promise<EndedTimer<Sleep>> {
   const sleep = await getOpenTimer(context, childId, 'sleep');
-  const timer = await updateEntry(context, sleep.id, {
-    ...sleep,
-    endAt: endAt ?? getEffectiveEndAt(sleep, context.clock.getNow()),
-  });
-  return { timer, previousTimer: sleep };
+  return endSleepAt(context, childId, getEffectiveEndAt(sleep, tappedAt));
 }
 
 /** Records "Still asleep" by advancing `updatedAt`, which `findFeedDuringSleep` compares. */

@@ -2,23 +2,23 @@ import { createChildActivity } from '@test/child-activity';
 import { createBottleFeed, createDiaper, createPumpSession, createSleep } from '@test/factories';
 import { DEFAULT_NOW, parseInstant } from '@test/instants';
 
-import { summarizeHome } from './home-summary';
+import { hasEntries, summarizeHome } from './home-summary';
 
 const NEW_YORK = 'America/New_York';
 
-describe('summarizeHome', () => {
-  it('has no entries for a new child', () => {
-    expect(summarizeHome(createChildActivity(), DEFAULT_NOW, NEW_YORK).hasEntries).toBe(false);
+describe('hasEntries', () => {
+  it('is false for a new child', () => {
+    expect(hasEntries(createChildActivity())).toBe(false);
   });
 
-  it('has entries when the only one is older than a day', () => {
+  it('is true when the only entry is older than a day', () => {
     const lastDiaper = createDiaper({ startAt: parseInstant('2027-01-01T08:00') });
 
-    const summary = summarizeHome(createChildActivity({ lastDiaper }), DEFAULT_NOW, NEW_YORK);
-
-    expect(summary.hasEntries).toBe(true);
+    expect(hasEntries(createChildActivity({ lastDiaper }))).toBe(true);
   });
+});
 
+describe('summarizeHome', () => {
   it("restarts today's counts at local midnight", () => {
     const activity = createChildActivity({ recentEntries: [createDiaper()] });
 

@@ -13,7 +13,6 @@ export interface Rhythm {
 }
 
 export interface HomeSummary {
-  hasEntries: boolean;
   today: DaySummary;
   rhythm: Rhythm;
 }
@@ -28,7 +27,8 @@ function getToday(now: number, timeZone: string): Day {
   return memoizedToday.day;
 }
 
-function hasEntries(activity: ChildActivity): boolean {
+/** Returns whether Home has anything to summarize. */
+export function hasEntries(activity: ChildActivity): boolean {
   const { recentEntries, lastFeed, lastCompletedSleep, lastDiaper, lastPumpWithAmount } = activity;
   const latestEntries = [lastFeed, lastCompletedSleep, lastDiaper, lastPumpWithAmount];
   return recentEntries.length > 0 || latestEntries.some((entry) => entry !== null);
@@ -39,7 +39,6 @@ export function summarizeHome(activity: ChildActivity, now: number, timeZone: st
   const { recentEntries } = activity;
   const range = { startAt: now - MS_PER_DAY, endAt: now };
   return {
-    hasEntries: hasEntries(activity),
     today: summarizeDay(recentEntries, getToday(now, timeZone), now),
     rhythm: {
       range,

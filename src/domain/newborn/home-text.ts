@@ -1,18 +1,27 @@
 import { getLocalDate } from '../calendar';
 import type { ChildActivity } from '../child-activity';
 import { getElapsedMs, MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../duration';
-import type { Feed, NursingFeed } from '../entry';
+import type { BottleFeed, Feed, NursingFeed, NursingSide, PumpSession, Sleep } from '../entry';
 import { formatCount } from '../format/count-text';
-import { formatDuration, formatShortDuration, formatTimeAgo } from '../format/duration-text';
+import {
+  formatDuration,
+  formatShortDuration,
+  formatStopwatch,
+  formatTimeAgo,
+} from '../format/duration-text';
 import { ENTRY_TYPE_LABELS, joinTextParts } from '../format/entry-text';
 import type { Formatter } from '../format/formatter';
 import { getNursingSeconds, getOppositeSide, getSideSeconds } from '../nursing-sides';
 import type { Rhythm } from './home-summary';
 
+export function formatAsleepStatus(openSleep: Sleep, now: number): string {
+  return `Asleep · ${formatDuration(now - openSleep.startAt)}`;
+}
+
 /** Returns "Asleep · 42 min", "Awake · 35 min", or "Awake" when no sleep ended within a day. */
 export function formatSleepStatus(activity: ChildActivity, now: number): string {
   if (activity.openSleep) {
-    return `Asleep · ${formatDuration(now - activity.openSleep.startAt)}`;
+    return formatAsleepStatus(activity.openSleep, now);
   }
   const wokeAt = activity.lastCompletedSleep?.endAt ?? null;
   if (wokeAt === null || getElapsedMs(wokeAt, now) >= MS_PER_DAY) {
@@ -44,12 +53,20 @@ export function formatRecentTime(instant: number, now: number, formatter: Format
   return isToday ? formatter.formatTime(instant) : formatter.formatDateTime(instant, now);
 }
 
+/** Returns "90 ml", or null when `entry` has no amount. */
+export function describeVolume(
+  entry: BottleFeed | PumpSession,
+  formatter: Formatter,
+): string | null {
+  const amountMl = entry.type === 'bottle' ? entry.amountMl : entry.totalMl;
+  return amountMl === null ? null : formatter.formatVolume(amountMl);
+}
+
 /** Returns "Nursing · 18 min" or "Bottle · 90 ml" for a completed `feed`. */
 export function describeFeed(feed: Feed, formatter: Formatter): string {
   const label = ENTRY_TYPE_LABELS[feed.type];
   if (feed.type === 'bottle') {
-    const volume = feed.amountMl === null ? null : formatter.formatVolume(feed.amountMl);
-    return joinTextParts([label, volume]);
+    return joinTextParts([label, describeVolume(feed, formatter)]);
   }
   const durationMs = getNursingSeconds(feed, feed.startAt) * MS_PER_SECOND;
   return joinTextParts([label, durationMs > 0 ? formatShortDuration(durationMs) : null]);
@@ -82,4 +99,23 @@ export function describeRhythm({ sleepRanges, feeds }: Rhythm): string {
   const longest = formatDuration(Math.max(...durationsMs));
   const sleepText = formatCount(sleepRanges.length, 'sleep');
   return `${feedText} and ${sleepText}, ${total} in all. Longest sleep ${longest}.`;
+}
+
+/** Returns the time of both sides of `feed`, or of `side` only, as "8:14"; "0:00" without a feed. */
+export function formatNursingStopwatch(
+  feed: NursingFeed | null,
+  now: number,
+  side?: NursingSide,
+): string {
+  if (!feed) {
+    return formatStopwatch(0);
+  }
+  const seconds = side ? getSideSeconds(feed, side, now) : getNursingSeconds(feed, now);
+  return formatStopwatch(seconds * MS_PER_SECOND);
+}
+
+/** Returns "Nursing · 8:14" or "Paused · 8:14" for an open `feed`. */
+export function formatNursingStatus(feed: NursingFeed, now: number): string {
+  const status = feed.activeSide === 'none' ? 'Paused' : 'Nursing';
+  return joinTextParts([status, formatNursingStopwatch(feed, now)]);
 }

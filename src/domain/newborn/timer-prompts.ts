@@ -4,14 +4,12 @@ import type { Feed, NursingFeed, Sleep } from '../entry';
 
 export type ChildTimer = NursingFeed | Sleep;
 
-const FORGOTTEN_THRESHOLD_MS: Record<ChildTimer['type'], number> = {
-  nursing: 2 * MS_PER_HOUR,
-  sleep: 14 * MS_PER_HOUR,
-};
+export const FORGOTTEN_THRESHOLD_HOURS = { nursing: 2, sleep: 14 };
 
 /** Returns whether `timer` has been open for so long that the user is asked for its real end. */
 export function isTimerForgotten(timer: ChildTimer, now: number): boolean {
-  return timer.endAt === null && now - timer.startAt > FORGOTTEN_THRESHOLD_MS[timer.type];
+  const thresholdMs = FORGOTTEN_THRESHOLD_HOURS[timer.type] * MS_PER_HOUR;
+  return timer.endAt === null && now - timer.startAt > thresholdMs;
 }
 
 /**

@@ -1,0 +1,1 @@
+export { NursingScreen as default } from '@/features/newborn/nursing/nursing-screen';
