@@ -2,7 +2,7 @@ import {
   createEntitlementService,
   type EntitlementDependencies,
   type EntitlementService,
-} from '@/features/insights/entitlement-service';
+} from '@/features/insights/entitlement/entitlement-service';
 
 import type { FakeStoreBilling } from './fake-store-billing';
 

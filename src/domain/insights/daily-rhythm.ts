@@ -5,7 +5,7 @@ import { type Entry, type Feed, isFeed } from '../entry';
 import { getZone } from '../time-zone';
 
 /** A position is a wall-clock time as a fraction of 24 hours: 0.25 is 06:00 on every day. */
-export interface SleepSpan {
+export interface SleepSpan extends TimeRange {
   startPosition: number;
   endPosition: number;
 }
@@ -13,7 +13,7 @@ export interface SleepSpan {
 export interface RhythmDay {
   date: IsoDate;
   sleeps: SleepSpan[];
-  feeds: { type: Feed['type']; position: number }[];
+  feeds: { type: Feed['type']; startAt: number; position: number }[];
 }
 
 function getClockPosition(instant: number, date: IsoDate, timeZone: string): number {
@@ -26,11 +26,11 @@ function getSleepSpan(range: TimeRange, day: Day, timeZone: string): SleepSpan {
   const endPosition =
     range.endAt === day.endAt ? 1 : getClockPosition(range.endAt, day.date, timeZone);
   if (endPosition > startPosition) {
-    return { startPosition, endPosition };
+    return { ...range, startPosition, endPosition };
   }
   // The clocks went back during this sleep, so its end reads no later than its start.
   const durationFraction = (range.endAt - range.startAt) / MS_PER_DAY;
-  return { startPosition, endPosition: Math.min(1, startPosition + durationFraction) };
+  return { ...range, startPosition, endPosition: Math.min(1, startPosition + durationFraction) };
 }
 
 /** Returns the sleeps and feeds of `day` by wall-clock time, so that rows of any length align. */
@@ -46,6 +46,7 @@ export function getRhythmDay(
     sleeps: getSleepRanges(entries, day, now).map((range) => getSleepSpan(range, day, timeZone)),
     feeds: feeds.map(({ type, startAt }) => ({
       type,
+      startAt,
       position: getClockPosition(startAt, day.date, timeZone),
     })),
   };

@@ -5,8 +5,8 @@ import { parseInstant } from '@test/instants';
 
 import { getDay, getLocalDate } from '../calendar';
 import { summarizeDay } from '../day-summary';
-import { MS_PER_MINUTE } from '../duration';
-import { isFeed } from '../entry';
+import { MS_PER_MINUTE, type TimeRange } from '../duration';
+import { type Entry, isFeed } from '../entry';
 import { calculateInsights, type InsightsOptions } from './insights';
 
 const MINUTES_PER_DAY = 1440;
@@ -26,7 +26,12 @@ const optionsArbitrary = fc
   });
 
 const entryTemplateArbitrary = fc.record({
-  createEntry: fc.constantFrom(createBottleFeed, createDiaper, createNursingFeed, createSleep),
+  createEntry: fc.constantFrom<(range: TimeRange) => Entry>(
+    ({ startAt }) => createBottleFeed({ startAt }),
+    ({ startAt }) => createDiaper({ startAt }),
+    createNursingFeed,
+    createSleep,
+  ),
   minutesAgo: fc.integer({ min: 0, max: 9 * MINUTES_PER_DAY }),
   durationMinutes: fc.integer({ min: 0, max: 900 }),
 });
