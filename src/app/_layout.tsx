@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { EntitlementSync } from '@/features/insights/entitlement-sync';
 import { RootStack } from '@/features/navigation/root-stack';
+import { SystemSurfaceSync } from '@/features/notifications/system-surface-sync';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/features/launch/render-error-screen';
 
@@ -8,5 +10,11 @@ export { RenderErrorScreen as ErrorBoundary } from '@/features/launch/render-err
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
-  return <RootStack />;
+  return (
+    <>
+      <RootStack />
+      <SystemSurfaceSync />
+      <EntitlementSync />
+    </>
+  );
 }
