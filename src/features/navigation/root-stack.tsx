@@ -38,6 +38,11 @@ export function RootStack(): ReactElement {
       >
         <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="timer" />
+          <Stack.Screen name="hospital" />
+          <Stack.Screen name="(sheets)/when-to-call" />
+          <Stack.Screen name="(sheets)/care-provider-number" />
+          <Stack.Screen name="(sheets)/delete-all-data" />
         </Stack.Protected>
         <Stack.Protected guard={!hasProfile}>
           <Stack.Screen name="welcome" />
