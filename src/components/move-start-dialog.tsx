@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MS_PER_MINUTE } from '@/domain/duration';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/duration';
+import { formatShortDuration } from '@/domain/format/duration-text';
 import type { Tone } from '@/theme/colors';
 
 import { TimeDialog } from './time-dialog';
@@ -11,6 +12,8 @@ interface MoveStartDialogProps {
   title: string;
   startAt: number;
   tone: Tone;
+  /** Quick choices under one minute, shown before the usual ones. */
+  shortOffsetsSeconds?: readonly number[];
   /** Stores the new start. A `ValidationError` is shown at the time field. */
   onMove: (startAt: number) => Promise<unknown>;
   onClose: () => void;
@@ -21,19 +24,24 @@ export function MoveStartDialog({
   title,
   startAt,
   tone,
+  shortOffsetsSeconds = [],
   onMove,
   onClose,
 }: MoveStartDialogProps): ReactElement {
+  const quickOffsetsMs = [
+    ...shortOffsetsSeconds.map((seconds) => seconds * MS_PER_SECOND),
+    ...QUICK_OFFSETS_MINUTES.map((minutes) => minutes * MS_PER_MINUTE),
+  ];
   return (
     <TimeDialog
       title={title}
       message="Move the start earlier, or choose a time."
       fieldLabel="Start"
       initialInstant={startAt}
-      quickChoices={QUICK_OFFSETS_MINUTES.map((minutes) => ({
-        label: `${minutes} min`,
-        accessibilityLabel: `${minutes} min earlier`,
-        instant: startAt - minutes * MS_PER_MINUTE,
+      quickChoices={quickOffsetsMs.map((offsetMs) => ({
+        label: formatShortDuration(offsetMs),
+        accessibilityLabel: `${formatShortDuration(offsetMs)} earlier`,
+        instant: startAt - offsetMs,
       }))}
       tone={tone}
       onSave={onMove}

@@ -98,5 +98,5 @@ export function TimeDialog({
 
 const styles = StyleSheet.create({
   quickChoices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  quickChoice: { flexGrow: 1, minHeight: ROW_HEIGHT },
+  quickChoice: { flexGrow: 1, minWidth: '30%', minHeight: ROW_HEIGHT },
 });
