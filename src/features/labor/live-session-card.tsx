@@ -14,7 +14,6 @@ import type { Contraction } from '@/domain/entry';
 import { formatCount } from '@/domain/format/count-text';
 import { joinTextParts } from '@/domain/format/entry-text';
 import { findOpenContraction } from '@/domain/labor/contractions';
-import { isSessionEmpty } from '@/domain/labor/session-rules';
 import { useAppState } from '@/state/app-state-hooks';
 import { RADIUS, SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
@@ -34,9 +33,10 @@ function getStatusText(
   if (openContraction) {
     return `Contraction · ${formatElapsed(now - openContraction.startAt)}`;
   }
-  return latestContraction
-    ? `${formatElapsed(now - latestContraction.startAt)} since last start`
-    : 'Waters broke';
+  if (latestContraction) {
+    return `${formatElapsed(now - latestContraction.startAt)} since last start`;
+  }
+  return session.watersBrokeAt === null ? 'Contraction timer' : 'Waters broke';
 }
 
 /** Shows the current session on Home and leads back to it. Renders nothing without a session. */
@@ -44,7 +44,7 @@ export function LiveSessionCard(): ReactElement | null {
   const { colors } = useTheme();
   const session = useAppState((state) => state.currentSession);
   const contractions = useAppState((state) => state.contractions);
-  if (!session || isSessionEmpty(session, contractions)) {
+  if (!session) {
     return null;
   }
   const isAtHospital = session.status === 'hospital';

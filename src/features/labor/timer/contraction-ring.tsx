@@ -1,7 +1,7 @@
 import { Canvas, Circle, Group, LinearGradient, Path, vec } from '@shopify/react-native-skia';
 import { arc } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { DARK_RING_COLORS, LIGHT_RING_COLORS } from '@/theme/ring-colors';
 import { useTheme } from '@/theme/theme';
@@ -30,7 +30,7 @@ export const ContractionRing = memo(function ContractionRing({
   startAt,
 }: ContractionRingProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const laps = useLapProgress(startAt);
+  const laps = useLapProgress(startAt, useReducedMotion());
   const firstLapEnd = useDerivedValue(() => Math.min(laps.get(), 1));
   const secondLapEnd = useDerivedValue(() => Math.max(laps.get() - 1, 0));
   const ringColors = isDark ? DARK_RING_COLORS : LIGHT_RING_COLORS;

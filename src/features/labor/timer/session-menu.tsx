@@ -147,7 +147,7 @@ export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElem
         )}
         <PressableRow
           label="At the hospital"
-          description="Stops the timer and shows a summary"
+          description="Stops the timer"
           glyph={IconBuildingHospital}
           tone="contraction"
           onPress={() => closeMenuAndRun(markArrival)}

@@ -14,7 +14,7 @@ import type { Contraction } from '@/domain/entry';
 import { formatTimeAgo } from '@/domain/format/duration-text';
 import { parseNumberInput } from '@/domain/format/number-input';
 import { isTooShort, MINIMUM_CONTRACTION_MS } from '@/domain/labor/contractions';
-import { formatMinutesAndSeconds, formatRecentInstant } from '@/domain/labor/labor-text';
+import { formatMinutesAndSeconds } from '@/domain/labor/labor-text';
 
 import { useContractionActions } from './use-contraction-actions';
 
@@ -32,7 +32,7 @@ interface StillGoingDialogProps {
 
 /** Asks about a contraction that has been open for over 5 min. Its parent unmounts it once closed. */
 export function StillGoingDialog({ contraction, onContinue }: StillGoingDialogProps): ReactElement {
-  const { clock, formatter } = useEnvironment();
+  const { clock } = useEnvironment();
   const { showConfirmation } = useConfirmation();
   const { recordEnd, removeContraction } = useContractionActions();
   const { status, submit } = useSubmission();
@@ -63,7 +63,6 @@ export function StillGoingDialog({ contraction, onContinue }: StillGoingDialogPr
     void submitAction(() => recordEnd(contraction, endAt));
   }
 
-  const startText = formatRecentInstant(startAt, now, formatter);
   const failureText = (
     <ErrorText message={status === 'failed' ? SAVE_FAILURE_MESSAGE : null} align="center" />
   );
@@ -102,7 +101,7 @@ export function StillGoingDialog({ contraction, onContinue }: StillGoingDialogPr
   return (
     <Dialog
       title="Still going?"
-      message={`This contraction began ${formatTimeAgo(startAt, now)} (${startText}). If the pain is constant, call your doctor or midwife now.`}
+      message={`This contraction began ${formatTimeAgo(startAt, now)}. If the pain is constant, call your doctor or midwife now.`}
       onDismiss={onContinue}
     >
       {failureText}

@@ -2,12 +2,13 @@ import IconDots from '@tabler/icons-react-native/IconDots';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect, router, useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { moveContractionStart } from '@/commands/labor/time-contraction';
 import { Button } from '@/components/button';
 import { useClockValue } from '@/components/clock-hooks';
+import { useConfirmation } from '@/components/confirmation-context';
 import { useEnvironment } from '@/components/environment';
 import { IconButton } from '@/components/icon-button';
 import { MoveStartDialog } from '@/components/move-start-dialog';
@@ -28,6 +29,8 @@ import { StillGoingDialog } from './still-going-dialog';
 import { TimerDial } from './timer-dial';
 import { useContractionActions } from './use-contraction-actions';
 
+const LATE_TAP_OFFSETS_SECONDS = [10, 20, 30];
+
 function KeepAwake(): null {
   // Deactivation rejects when Android has already destroyed the activity, which frees the lock.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -39,6 +42,7 @@ function ContractionTimer(): ReactElement {
   const isFocused = useIsFocused();
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
+  const { dismissConfirmation } = useConfirmation();
   const { recordStart, recordEnd } = useContractionActions();
   const contractions = useAppState((state) => state.contractions);
   const openContraction = findOpenContraction(contractions);
@@ -48,6 +52,9 @@ function ContractionTimer(): ReactElement {
   const [menuStep, setMenuStep] = useState<MenuStep | null>(null);
   const [isMovingStart, setIsMovingStart] = useState(false);
   const [continuedContractionId, setContinuedContractionId] = useState<string | null>(null);
+
+  // Adjust opens this screen's dialogs, so a confirmation must not outlive the screen.
+  useEffect(() => dismissConfirmation, [dismissConfirmation]);
 
   function openMoveStartDialog(): void {
     setIsMovingStart(true);
@@ -79,6 +86,7 @@ function ContractionTimer(): ReactElement {
           title="When did it begin?"
           startAt={startAt}
           tone="contraction"
+          shortOffsetsSeconds={LATE_TAP_OFFSETS_SECONDS}
           onMove={(nextStartAt) => {
             // The parent has just said that it is running, so the earlier start must not prompt.
             if (isOverdue({ ...openContraction, startAt: nextStartAt }, clock.getNow())) {
@@ -131,7 +139,7 @@ function ContractionTimer(): ReactElement {
 export function TimerScreen(): ReactElement {
   const stage = useAppState((state) => state.profile?.stage);
   const status = useAppState((state) => state.currentSession?.status);
-  if (stage === undefined || stage === 'newborn') {
+  if (stage === 'newborn') {
     return <HomeRedirect />;
   }
   return status === 'hospital' ? <Redirect href="/hospital" /> : <ContractionTimer />;

@@ -2,7 +2,6 @@ import { useCallback, useEffect } from 'react';
 import {
   Easing,
   type SharedValue,
-  useReducedMotion,
   useSharedValue,
   withSequence,
   withTiming,
@@ -24,11 +23,13 @@ function getLaps(elapsedMs: number): number {
 
 /**
  * Returns the laps, from 0 to 2, of the contraction that began at `startAt`, or 0 when it is null.
- * The value animates on the UI thread; with reduced motion it steps once a second instead.
+ * The value animates on the UI thread; with `prefersReducedMotion` it steps once a second instead.
  */
-export function useLapProgress(startAt: number | null): SharedValue<number> {
+export function useLapProgress(
+  startAt: number | null,
+  prefersReducedMotion: boolean,
+): SharedValue<number> {
   const { clock } = useEnvironment();
-  const prefersReducedMotion = useReducedMotion();
   const laps = useSharedValue(0);
 
   const synchronizeLaps = useCallback(() => {

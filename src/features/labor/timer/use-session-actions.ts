@@ -1,6 +1,5 @@
 import { endSessionAndLeaveLabor } from '@/commands/labor/end-session';
 import { arriveAtHospital } from '@/commands/labor/hospital';
-import { useConfirmation } from '@/components/confirmation-context';
 import { returnToHome } from '@/components/navigation';
 import { usePerformAction } from '@/components/use-perform-action';
 import { useRunCommand } from '@/state/app-context';
@@ -14,17 +13,14 @@ interface SessionActions {
 export function useSessionActions(): SessionActions {
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
-  const { dismissConfirmation } = useConfirmation();
   return {
     markArrival() {
-      dismissConfirmation();
       performAction(() => runCommand(arriveAtHospital));
     },
     endSession() {
       performAction(async () => {
         await runCommand(endSessionAndLeaveLabor);
         returnToHome();
-        return { message: 'Session ended', tone: 'contraction' };
       });
     },
   };

@@ -1,0 +1,190 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { MS_PER_HOUR } from '@/domain/duration';
+import { createContractions } from '@test/contraction-series';
+import { createChild, createProfile } from '@test/factories';
+import { createLaborData, createPregnancyData, LABOR_NOW, readLaborState } from '@test/labor-data';
+import { renderApp } from '@test/render-app';
+import { enterText, pressControl } from '@test/user-actions';
+
+const series = createContractions({ count: 6, durationSeconds: 65, intervalMinutes: 4 });
+const activeData = createLaborData(series);
+const hospitalData = createLaborData(series, { status: 'hospital', endedAt: LABOR_NOW });
+const dataWithNumber = {
+  ...activeData,
+  profile: { ...activeData.profile, careProviderPhoneNumber: '(212) 555-0142' },
+};
+const newbornData = { profile: createProfile({ stage: 'newborn' }), children: [createChild()] };
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+describe('launching', () => {
+  it('opens the timer during an active session', async () => {
+    await renderApp(activeData);
+
+    expect(getButton('Started')).toBeOnTheScreen();
+  });
+
+  it('opens Hospital during a hospital session', async () => {
+    await renderApp(hospitalData);
+
+    expect(getButton('Sent home? Resume timing')).toBeOnTheScreen();
+  });
+
+  it('does not override a link', async () => {
+    await renderApp({ ...activeData, url: '/care-provider-number' });
+
+    expect(screen.getByRole('heading', { name: 'Number to call' })).toBeOnTheScreen();
+    expect(screen.queryByText('Started', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the pregnancy Home after a first tap pair of 3 s', async () => {
+    const app = await renderApp({ ...createPregnancyData(), url: '/timer' });
+    await pressControl('Started');
+    await app.advanceTime(3000);
+    await pressControl('Eased');
+
+    await app.relaunch();
+
+    expect(getButton('Start contraction timer')).toBeOnTheScreen();
+    expect((await readLaborState(app.getRuntime())).sessions).toEqual([]);
+  });
+
+  it('shows the newborn Home after "At the hospital" and "Baby is here"', async () => {
+    const app = await renderApp(activeData);
+    await pressControl('At the hospital');
+    await pressControl('Baby is here');
+    await pressControl('Save');
+
+    await app.relaunch();
+
+    expect(screen.getByText('No entries yet – tap a button to log.')).toBeOnTheScreen();
+  });
+
+  it('offers to end a session that has been idle for 6 h', async () => {
+    const app = await renderApp({ ...activeData, now: LABOR_NOW + 6 * MS_PER_HOUR });
+
+    await pressControl('End session');
+
+    expect((await readLaborState(app.getRuntime())).sessions).toMatchObject([{ status: 'ended' }]);
+  });
+});
+
+describe('a stale link', () => {
+  it.each([
+    ['/timer', 'at the hospital', hospitalData, 'Resume timing'],
+    ['/timer', 'after the birth', newbornData, 'Wet'],
+    ['/timer', 'before Welcome', {}, 'I’m pregnant'],
+    ['/hospital', 'during an active session', activeData, 'Started'],
+    ['/hospital', 'without a session', createPregnancyData(), 'Start contraction timer'],
+  ])('to %s %s leads to the current screen', async (url, _state, data, expectedButton) => {
+    await renderApp({ ...data, url });
+
+    expect(await screen.findByRole('button', { name: new RegExp(expectedButton) })).toBeVisible();
+  });
+
+  it('writes nothing', async () => {
+    const app = await renderApp({ ...activeData, url: '/hospital' });
+
+    expect((await readLaborState(app.getRuntime())).sessions).toEqual(activeData.sessions);
+  });
+});
+
+describe('a session', () => {
+  it('has a card on Home that leads back to the timer', async () => {
+    await renderApp(activeData);
+    await pressControl('Back');
+    expect(screen.getByText('40:00 since last start')).toBeOnTheScreen();
+
+    await pressControl('Timing contractions, 6 contractions · Pattern reached');
+
+    expect(getButton('Started')).toBeOnTheScreen();
+  });
+
+  it('returns to the pregnancy Home when it is ended', async () => {
+    await renderApp(activeData);
+
+    await pressControl('Timer options');
+    await pressControl('End session');
+    await pressControl('End session');
+
+    expect(getButton('Start contraction timer')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['with', hospitalData],
+    ['without', createLaborData([], { status: 'hospital', endedAt: LABOR_NOW })],
+  ])('resumes from Hospital %s contractions', async (_description, data) => {
+    await renderApp(data);
+
+    await pressControl('Sent home? Resume timing');
+
+    expect(getButton('Started')).toBeOnTheScreen();
+  });
+});
+
+describe('"When to call"', () => {
+  it('lists the reasons for the care provider and for the emergency number', async () => {
+    await renderApp(activeData);
+
+    await pressControl('When to call');
+
+    expect(screen.getByText('Your baby is moving less than usual')).toBeOnTheScreen();
+    expect(screen.getByText('You feel or see the cord')).toBeOnTheScreen();
+  });
+
+  it('dials a number that was just entered', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+    const app = await renderApp({ ...activeData, url: '/when-to-call' });
+    await pressControl('Add the number to call');
+    await enterText('Phone number', ' +44 20 7946 0018 ');
+    await pressControl('Save');
+    await app.advanceTime(1000);
+
+    await pressControl('Call +44 20 7946 0018');
+
+    expect(openUrl).toHaveBeenLastCalledWith('tel:+442079460018');
+  });
+
+  it('shows the number when the call does not start', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('injected: no dialer'));
+    await renderApp(dataWithNumber);
+
+    await pressControl('Call');
+
+    expect(screen.getByText(/didn’t start\. The number is \(212\) 555-0142/)).toBeOnTheScreen();
+  });
+
+  it('keeps an invalid number and says what is allowed', async () => {
+    await renderApp({ ...activeData, url: '/care-provider-number' });
+
+    await enterText('Phone number', 'Labor ward');
+    await pressControl('Save');
+
+    expect(screen.getByText(/^Enter the full number in digits/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('Labor ward');
+  });
+
+  it('removes the number when the field is emptied', async () => {
+    await renderApp({ ...dataWithNumber, url: '/when-to-call' });
+
+    await pressControl(/^Change number/);
+    await enterText('Phone number', '');
+    await pressControl('Remove number');
+
+    expect(getButton('Add the number to call')).toBeOnTheScreen();
+  });
+
+  it('shares the summary as text', async () => {
+    const app = await renderApp({ ...activeData, url: '/when-to-call' });
+
+    await pressControl('Share summary');
+
+    expect(app.services.fileSharer.sharedTexts).toEqual([
+      expect.stringContaining('Last hour: 6 in 21 minutes'),
+    ]);
+  });
+});
