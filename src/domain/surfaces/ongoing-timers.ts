@@ -14,8 +14,7 @@ export type TimerClock =
   /** Counts up from `zeroAt`, the instant at which it would have read 0:00. */
   { status: 'running'; zeroAt: number } | { status: 'paused'; text: string };
 
-/** The content of one ongoing notification or Live Activity. */
-export interface OngoingTimer {
+interface TimerDescription {
   /** The id of the session or entry. It is constant while the timer is open. */
   id: string;
   activity: 'contraction' | 'nursing' | 'sleep';
@@ -26,13 +25,18 @@ export interface OngoingTimer {
   url: string;
 }
 
+/** The content of one ongoing notification or Live Activity. */
+export interface OngoingTimer extends TimerDescription {
+  isAlwaysDark: boolean;
+}
+
 type TimeFormatter = (instant: number) => string;
 
 function describeSession(
   session: ContractionSession,
   lastContraction: Contraction | undefined,
   formatTime: TimeFormatter,
-): OngoingTimer {
+): TimerDescription {
   const zeroAt = lastContraction?.startAt ?? session.startedAt;
   const timer = {
     id: session.id,
@@ -58,7 +62,7 @@ function describeNursing(
   feed: NursingFeed,
   childName: string,
   formatTime: TimeFormatter,
-): OngoingTimer {
+): TimerDescription {
   const { activeSide, activeSince } = feed;
   const accumulatedMs = (feed.leftSeconds + feed.rightSeconds) * MS_PER_SECOND;
   const isRunning = activeSide !== 'none' && activeSince !== null;
@@ -77,7 +81,11 @@ function describeNursing(
   };
 }
 
-function describeSleep(sleep: Sleep, childName: string, formatTime: TimeFormatter): OngoingTimer {
+function describeSleep(
+  sleep: Sleep,
+  childName: string,
+  formatTime: TimeFormatter,
+): TimerDescription {
   return {
     id: sleep.id,
     activity: 'sleep',
@@ -91,7 +99,7 @@ function describeSleep(sleep: Sleep, childName: string, formatTime: TimeFormatte
 function describeChildTimers(
   { childName, openNursing, openSleep }: NamedActivity,
   formatTime: TimeFormatter,
-): OngoingTimer[] {
+): TimerDescription[] {
   return [
     ...(openNursing ? [describeNursing(openNursing, childName, formatTime)] : []),
     ...(openSleep ? [describeSleep(openSleep, childName, formatTime)] : []),
@@ -108,10 +116,12 @@ export function deriveOngoingTimers(
   const formatTime: TimeFormatter = (instant) => formatClockTime(instant, today, formatter);
   const currentContraction =
     contractions.find(({ endAt }) => endAt === null) ?? contractions.at(-1);
-  return [
+  const descriptions = [
     ...(currentSession?.status === 'active'
       ? [describeSession(currentSession, currentContraction, formatTime)]
       : []),
     ...getNamedActivities(data).flatMap((activity) => describeChildTimers(activity, formatTime)),
   ];
+  const isAlwaysDark = data.profile?.theme === 'dark';
+  return descriptions.map((description) => ({ ...description, isAlwaysDark }));
 }

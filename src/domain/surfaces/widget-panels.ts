@@ -1,10 +1,10 @@
 import type { IsoDate } from '../calendar';
 import type { ContractionSession } from '../contraction-session';
-import { DIAPER_KIND_LABELS, NURSING_SIDE_LABELS } from '../format/entry-text';
+import { joinTextParts, NURSING_SIDE_LABELS } from '../format/entry-text';
 import type { Formatter } from '../format/formatter';
 import { formatCountdown } from '../format/pregnancy-text';
 import { getNextNursingSide } from '../nursing-sides';
-import { getPregnancyProgress } from '../pregnancy';
+import type { PregnancyProgress } from '../pregnancy';
 import { formatAppLink } from './app-link';
 import { formatClockTime } from './clock-time-text';
 import type { NamedActivity } from './named-activity';
@@ -28,36 +28,62 @@ export interface WidgetPanel {
   headline: string;
   caption: string;
   rows: WidgetRow[];
+  /** Three lines for the rectangular Lock Screen widget. */
+  lockScreenLines: string[];
+  /** One line for the Lock Screen widget above the clock. */
+  inlineText: string;
   url: string;
 }
 
+type TimeFormatter = (instant: number) => string;
+
 const NO_ENTRY_TEXT = 'None yet';
 
-function createFeedRows(
-  { childId, openNursing, lastFeed, lastCompletedNursing }: NamedActivity,
-  formatTime: (instant: number) => string,
-): WidgetRow[] {
-  const nursingUrl = formatAppLink({ target: 'nursing', childId });
+function formatRow({ label, value }: WidgetRow): string {
+  return value === NO_ENTRY_TEXT ? `No ${label.toLowerCase()} yet` : `${label} ${value}`;
+}
+
+function createFeedRow(
+  { childId, openNursing, lastFeed }: NamedActivity,
+  formatTime: TimeFormatter,
+): WidgetRow {
   if (openNursing) {
-    const { activeSide, startAt } = openNursing;
-    const side = activeSide === 'none' ? 'Paused' : NURSING_SIDE_LABELS[activeSide];
-    return [
-      { icon: 'nursing', label: 'Nursing', value: formatTime(startAt), url: nursingUrl },
-      { icon: 'side', label: 'Side', value: side, url: nursingUrl },
-    ];
+    const url = formatAppLink({ target: 'nursing', childId });
+    return { icon: 'nursing', label: 'Nursing', value: formatTime(openNursing.startAt), url };
   }
-  const feedRow: WidgetRow = {
-    icon: lastFeed?.type === 'bottle' ? 'bottle' : 'nursing',
-    label: lastFeed ? 'Fed' : 'Feed',
-    value: lastFeed ? formatTime(lastFeed.startAt) : NO_ENTRY_TEXT,
-    url: formatAppLink({ target: 'child', childId }),
-  };
+  const url = formatAppLink({ target: 'child', childId });
+  return lastFeed
+    ? { icon: lastFeed.type, label: 'Fed', value: formatTime(lastFeed.startAt), url }
+    : { icon: 'nursing', label: 'Feed', value: NO_ENTRY_TEXT, url };
+}
+
+/** Returns the running side during a feed, then the next side, or null when neither is known. */
+function createSideRow({
+  childId,
+  openNursing,
+  lastCompletedNursing,
+}: NamedActivity): WidgetRow | null {
+  const url = formatAppLink({ target: 'nursing', childId });
+  if (openNursing) {
+    const { activeSide } = openNursing;
+    const value = activeSide === 'none' ? 'Paused' : NURSING_SIDE_LABELS[activeSide];
+    return { icon: 'side', label: 'Now', value, url };
+  }
   const nextSide = getNextNursingSide(lastCompletedNursing);
-  if (nextSide === null) {
-    return [feedRow];
-  }
-  const value = NURSING_SIDE_LABELS[nextSide];
-  return [feedRow, { icon: 'side', label: 'Next side', value, url: nursingUrl }];
+  return nextSide && { icon: 'side', label: 'Next', value: NURSING_SIDE_LABELS[nextSide], url };
+}
+
+function createDiaperRow(
+  { childId, lastDiaper }: NamedActivity,
+  formatTime: TimeFormatter,
+): WidgetRow {
+  const value = lastDiaper ? formatTime(lastDiaper.startAt) : NO_ENTRY_TEXT;
+  return {
+    icon: 'diaper',
+    label: 'Diaper',
+    value,
+    url: formatAppLink({ target: 'diaper', childId }),
+  };
 }
 
 export function createChildPanel(
@@ -65,62 +91,60 @@ export function createChildPanel(
   displayDate: IsoDate,
   formatter: Formatter,
 ): WidgetPanel {
-  const { childId, childName, openSleep, lastCompletedSleep, lastDiaper } = activity;
-  const formatTime = (instant: number) => formatClockTime(instant, displayDate, formatter);
+  const { childId, childName, openSleep, lastCompletedSleep } = activity;
+  const formatTime: TimeFormatter = (instant) => formatClockTime(instant, displayDate, formatter);
   const stateStartAt = openSleep?.startAt ?? lastCompletedSleep?.endAt ?? null;
-  const diaperRow: WidgetRow = {
-    icon: 'diaper',
-    label: lastDiaper ? DIAPER_KIND_LABELS[lastDiaper.kind] : 'Diaper',
-    value: lastDiaper ? formatTime(lastDiaper.startAt) : NO_ENTRY_TEXT,
-    url: formatAppLink({ target: 'diaper', childId }),
-  };
+  const headline = openSleep ? 'Asleep' : 'Awake';
+  const feedRow = createFeedRow(activity, formatTime);
+  const sideRow = createSideRow(activity);
+  const diaperRow = createDiaperRow(activity, formatTime);
   return {
     sky: openSleep ? 'night' : 'day',
     label: childName,
-    headline: openSleep ? 'Asleep' : 'Awake',
+    headline,
     caption: stateStartAt === null ? '' : `Since ${formatTime(stateStartAt)}`,
-    rows: [...createFeedRows(activity, formatTime), diaperRow],
+    rows: sideRow ? [feedRow, sideRow, diaperRow] : [feedRow, diaperRow],
+    lockScreenLines: [
+      joinTextParts([childName, headline]),
+      joinTextParts([formatRow(feedRow), sideRow && formatRow(sideRow)]),
+      formatRow(diaperRow),
+    ],
+    inlineText: joinTextParts([formatRow(feedRow), childName]),
     url: formatAppLink({ target: 'child', childId }),
   };
 }
 
-function createSessionRow(
+export function createSessionRow(
   session: ContractionSession,
   displayDate: IsoDate,
   formatter: Formatter,
 ): WidgetRow {
   const url = formatAppLink({ target: 'labor' });
   if (session.status === 'hospital') {
-    return { icon: 'contraction', label: 'Labor', value: 'At hospital', url };
+    return { icon: 'contraction', label: 'Now', value: 'At hospital', url };
   }
   const value = formatClockTime(session.startedAt, displayDate, formatter);
-  return { icon: 'contraction', label: 'Timing since', value, url };
+  return { icon: 'contraction', label: 'Timing', value, url };
 }
 
+/** A null `progress` leaves out the week and the countdown, for a panel that must never expire. */
 export function createPregnancyPanel(
-  dueDate: IsoDate,
-  session: ContractionSession | null,
-  displayDate: IsoDate,
-  formatter: Formatter,
+  dueDateText: string,
+  progress: PregnancyProgress | null,
+  sessionRow: WidgetRow | null,
 ): WidgetPanel {
-  const progress = getPregnancyProgress(dueDate, displayDate);
-  const dueDateRow: WidgetRow = {
-    icon: 'calendar',
-    label: 'Due',
-    value: formatter.formatDate(dueDate, 'short'),
-    url: formatAppLink({ target: 'pregnancy' }),
-  };
+  const url = formatAppLink({ target: 'pregnancy' });
+  const headline = progress ? `Week ${progress.week}` : 'Hello';
+  const caption = progress ? formatCountdown(progress) : 'Tap to update';
+  const dueDateRow: WidgetRow = { icon: 'calendar', label: 'Due', value: dueDateText, url };
   return {
     sky: 'day',
     label: 'Pregnancy',
-    headline: `Week ${progress.week}`,
-    caption: formatCountdown(progress),
-    rows: session ? [createSessionRow(session, displayDate, formatter), dueDateRow] : [dueDateRow],
-    url: formatAppLink({ target: session ? 'labor' : 'pregnancy' }),
+    headline,
+    caption,
+    rows: sessionRow ? [sessionRow, dueDateRow] : [dueDateRow],
+    lockScreenLines: [headline, caption, formatRow(sessionRow ?? dueDateRow)],
+    inlineText: joinTextParts([headline, caption]),
+    url: sessionRow?.url ?? url,
   };
-}
-
-/** Replaces the countdown, which would become stale, after the last day of a timeline. */
-export function removeCountdown(pregnancyPanel: WidgetPanel): WidgetPanel {
-  return { ...pregnancyPanel, headline: 'Expecting', caption: 'Tap to update' };
 }

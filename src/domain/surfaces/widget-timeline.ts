@@ -2,12 +2,13 @@ import type { AppData } from '../app-data';
 import { addDays, getStartOfDay, type IsoDate } from '../calendar';
 import { DAYS_PER_WEEK } from '../duration';
 import type { Formatter } from '../format/formatter';
+import { getPregnancyProgress } from '../pregnancy';
 import type { Profile } from '../profile';
 import { getNamedActivities } from './named-activity';
 import {
   createChildPanel,
   createPregnancyPanel,
-  removeCountdown,
+  createSessionRow,
   type WidgetPanel,
 } from './widget-panels';
 
@@ -41,8 +42,10 @@ export function deriveWidgetTimeline(
   formatter: Formatter,
   today: IsoDate,
 ): WidgetTimelineEntry[] {
+  const { currentSession } = data;
   const activities = getNamedActivities(data);
   const dueDate = profile.stage === 'newborn' ? null : profile.dueDate;
+  const dueDateText = dueDate === null ? '' : formatter.formatDate(dueDate, 'short');
   const lastDayIndex = dueDate === null ? DAYS_PER_WEEK : COUNTDOWN_DAY_COUNT;
 
   // A child's panel shows dates instead of weekdays after a week, and is constant from then on.
@@ -56,8 +59,9 @@ export function deriveWidgetTimeline(
       return childPanels;
     }
     const date = addDays(today, dayIndex);
-    const panel = createPregnancyPanel(dueDate, data.currentSession, date, formatter);
-    return [dayIndex === lastDayIndex ? removeCountdown(panel) : panel, ...childPanels];
+    const progress = dayIndex === lastDayIndex ? null : getPregnancyProgress(dueDate, date);
+    const sessionRow = currentSession && createSessionRow(currentSession, date, formatter);
+    return [createPregnancyPanel(dueDateText, progress, sessionRow), ...childPanels];
   }
 
   const childIndex = activities.findIndex(({ childId }) => childId === profile.selectedChildId);

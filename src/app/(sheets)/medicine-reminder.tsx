@@ -1,0 +1,1 @@
+export { MedicineReminderSheet as default } from '@/features/notifications/medicine-reminder-sheet';
