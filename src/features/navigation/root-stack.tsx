@@ -40,12 +40,18 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="timer" />
           <Stack.Screen name="hospital" />
+          <Stack.Screen name="(sheets)/due-date" />
+          <Stack.Screen name="(sheets)/baby-is-here" />
           <Stack.Screen name="(sheets)/when-to-call" />
           <Stack.Screen name="(sheets)/care-provider-number" />
           <Stack.Screen name="(sheets)/delete-all-data" />
         </Stack.Protected>
         <Stack.Protected guard={!hasProfile}>
           <Stack.Screen name="welcome" />
+          {/* Saving creates the profile, so these sheets must leave the stack with Welcome. iOS
+              would remount a remaining sheet as the root screen, and it would never close. */}
+          <Stack.Screen name="(sheets)/welcome-due-date" />
+          <Stack.Screen name="(sheets)/welcome-baby-is-here" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>

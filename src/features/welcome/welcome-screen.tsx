@@ -13,8 +13,12 @@ export function WelcomeScreen(): ReactElement {
   const { hasLargeText } = useTheme();
   const actions = (
     <>
-      <Button label="I’m pregnant" onPress={() => router.push('/due-date')} />
-      <Button label="Baby is here" variant="tinted" onPress={() => router.push('/baby-is-here')} />
+      <Button label="I’m pregnant" onPress={() => router.push('/welcome-due-date')} />
+      <Button
+        label="Baby is here"
+        variant="tinted"
+        onPress={() => router.push('/welcome-baby-is-here')}
+      />
       <Button
         label="Restore or import"
         variant="plain"

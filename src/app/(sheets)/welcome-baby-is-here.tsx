@@ -1,0 +1,1 @@
+export { BabyIsHereSheet as default } from '@/features/birth/baby-is-here-sheet';

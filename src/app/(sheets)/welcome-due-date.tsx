@@ -1,0 +1,1 @@
+export { DueDateSheet as default } from '@/features/pregnancy/due-date-sheet';
