@@ -38,7 +38,9 @@ export type RuntimeServices = Pick<
 
 function applyAppData(state: AppState, appData: AppData): AppState {
   const storedChildId = appData.profile?.selectedChildId ?? null;
-  const hasSelectionChanged = storedChildId !== state.profile?.selectedChildId;
+  const hasSelectionChanged =
+    storedChildId !== state.profile?.selectedChildId ||
+    appData.profile?.stage !== state.profile?.stage;
   const selectedChildId = hasSelectionChanged ? storedChildId : state.selectedChildId;
   return { ...state, ...appData, selectedChildId, readError: null };
 }
