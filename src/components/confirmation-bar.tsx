@@ -26,6 +26,11 @@ function isExpired({ kind, shownAt }: ShownConfirmation, now: number): boolean {
   return kind !== 'failure' && Math.abs(now - shownAt) > DISPLAY_DURATION_MS;
 }
 
+/** Keeps a value such as "Left 5 min" on one line. */
+function preventBreaksAroundNumbers(message: string): string {
+  return message.replace(/ ?\d+ ?/g, (match) => match.replace(/ /g, '\u00a0'));
+}
+
 function Bar({ confirmation }: { confirmation: ShownConfirmation }): ReactElement {
   const { colors, isDark } = useTheme();
   const { dismissConfirmation } = useConfirmation();
@@ -40,7 +45,7 @@ function Bar({ confirmation }: { confirmation: ShownConfirmation }): ReactElemen
       <View style={styles.message}>
         <Icon glyph={GLYPHS[kind]} color={tone} size={20} />
         <Text maximumScale={1.5} style={styles.messageText}>
-          {message}
+          {preventBreaksAroundNumbers(message)}
         </Text>
       </View>
       <View style={styles.actions}>

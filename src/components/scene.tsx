@@ -105,7 +105,7 @@ export function Scene({
           <Path
             fill={sceneColors.moon}
             d={[
-              getMoonPath(width * 0.83, horizonY * (isCorner ? 0.66 : 0.36), moonRadius),
+              getMoonPath(width * 0.83, horizonY * (isCorner ? 0.73 : 0.36), moonRadius),
               ...(isCorner ? CORNER_STARS : STARS).map(([x, y, radius]) =>
                 getStarPath(width * x, horizonY * y, radius),
               ),
