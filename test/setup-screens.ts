@@ -16,3 +16,12 @@ console.warn = (...values: unknown[]) => {
     printWarning(...values);
   }
 };
+
+const printError = console.error;
+
+// The router's tab view sets state from a 32 ms timer of its own, which no test can wrap in `act`.
+console.error = (...values: unknown[]) => {
+  if (!(String(values[0]).includes('not wrapped in act') && values[1] === 'BottomTabView')) {
+    printError(...values);
+  }
+};

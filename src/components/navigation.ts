@@ -11,5 +11,12 @@ export function closeScreen(): void {
 
 /** Closes every screen and sheet above the tabs and selects Home. */
 export function returnToHome(): void {
-  router.dismissTo('/');
+  // The tab navigator ignores `dismissTo`, so it only works with a screen above the tabs.
+  if (router.canDismiss()) {
+    router.dismissTo('/');
+    // `dismissTo` does not change the tab when the tabs are already in front.
+    router.navigate('/');
+  } else {
+    router.navigate('/');
+  }
 }

@@ -57,3 +57,8 @@ export function createDefaultProfile(localeSettings: LocaleSettings, now: number
     updatedAt: now,
   };
 }
+
+/** Returns true during a pregnancy or labor, and false after "Stop pregnancy updates". */
+export function isExpecting({ stage, dueDate }: Profile): boolean {
+  return stage === 'labor' || (stage === 'pregnancy' && dueDate !== null);
+}

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type Child, findSelectedChild } from '@/domain/child';
 import type { ChildActivity } from '@/domain/child-activity';
-import { createDefaultProfile, type Profile } from '@/domain/profile';
+import { createDefaultProfile, isExpecting, type Profile } from '@/domain/profile';
 
 import { useRuntime } from './app-context';
 import type { AppState } from './app-runtime';
@@ -37,9 +37,9 @@ export function useSelectedChild(): Child | null {
 /** Returns the child whose Home is shown, or null for the pregnancy Home and the neutral Home. */
 export function useHomeChild(): Child | null {
   return useAppState(({ profile, children, selectedChildId }) =>
-    profile?.stage === 'newborn'
-      ? findSelectedChild(children, selectedChildId)
-      : (children.find(({ id }) => id === selectedChildId) ?? null),
+    profile && isExpecting(profile)
+      ? (children.find(({ id }) => id === selectedChildId) ?? null)
+      : findSelectedChild(children, selectedChildId),
   );
 }
 

@@ -1,5 +1,6 @@
 import { selectChild } from '@/commands/children';
 import { getChildDisplayName } from '@/domain/child';
+import { isExpecting } from '@/domain/profile';
 
 import { useRuntime } from './app-context';
 import { useChildren, useHomeChild, useProfile, useSelectedChild } from './app-state-hooks';
@@ -13,11 +14,11 @@ interface ChildSwitcherState {
 /** Returns the props of `ChildSwitcher`. Only Home offers the pregnancy as a choice. */
 export function useChildSwitcher({ includesPregnancy = false } = {}): ChildSwitcherState {
   const { runCommand, showChild } = useRuntime();
-  const { stage } = useProfile();
+  const profile = useProfile();
   const children = useChildren();
   const homeChild = useHomeChild();
   const selectedChild = useSelectedChild();
-  const hasPregnancyChoice = includesPregnancy && stage !== 'newborn';
+  const hasPregnancyChoice = includesPregnancy && isExpecting(profile);
   const childChoices = children.map((child) => ({
     value: child.id,
     label: getChildDisplayName(child, children),

@@ -1,0 +1,1 @@
+export { ChildSheet as default } from '@/features/children/child-sheet';

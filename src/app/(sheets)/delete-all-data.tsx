@@ -1,0 +1,1 @@
+export { DeleteAllDataSheet as default } from '@/features/settings/delete-all-data-sheet';
