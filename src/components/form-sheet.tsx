@@ -17,6 +17,8 @@ interface FormSheetProps extends Omit<SheetProps, 'footer' | 'headerAction' | 'c
   onSave: () => Promise<SubmissionResult>;
   /** Makes closing, swiping and Android's back button ask before they discard the input. */
   hasUnsavedChanges: boolean;
+  /** False once the errors of a refused save have been corrected, which hides the reminder. */
+  hasFieldErrors?: boolean;
   /** Null hides the button, for a form whose choices save on tap. */
   saveLabel?: string | null;
   /** Runs after a successful save. Defaults to closing the sheet. */
@@ -30,6 +32,7 @@ interface FormSheetProps extends Omit<SheetProps, 'footer' | 'headerAction' | 'c
 export function FormSheet({
   onSave,
   hasUnsavedChanges,
+  hasFieldErrors = true,
   saveLabel = 'Save',
   onSaved = closeScreen,
   renderHeaderAction,
@@ -54,7 +57,11 @@ export function FormSheet({
     <View>
       <ErrorText message={status === 'failed' ? SAVE_FAILURE_MESSAGE : null} align="center" />
       <ErrorText
-        message={status === 'invalid' ? 'Not saved yet – check what’s marked above.' : null}
+        message={
+          status === 'invalid' && hasFieldErrors
+            ? 'Not saved yet – check what’s marked above.'
+            : null
+        }
         align="center"
       />
       {saveLabel !== null && (
