@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@/domain/duration';
+import { MS_PER_MINUTE } from '@/domain/duration';
 import type { Entry } from '@/domain/entry';
 import { generateHistory } from '@dev/sample-data/generate-history';
 import { CHILD_ID, createChild } from '@test/factories';
@@ -12,7 +12,7 @@ import {
   TWIN_ID,
 } from '@test/newborn-data';
 
-import { advanceTime, getVisibleText, openApp, pressControl } from '../support/app';
+import { advanceTime, getControl, getVisibleText, openApp, pressControl } from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -32,7 +32,7 @@ test('newborn Home awake, asleep and after a bottle', async ({ page }) => {
 
   await pressControl(page, 'Sleep, Tap to start');
   await expect(getVisibleText(page, 'Sleep started')).toBeVisible();
-  await advanceTime(page, 42 * 60 * MS_PER_SECOND);
+  await advanceTime(page, 42 * MS_PER_MINUTE);
   await captureScreen(page, 'newborn-asleep');
 
   await pressControl(page, /^Since /);
@@ -40,6 +40,7 @@ test('newborn Home awake, asleep and after a bottle', async ({ page }) => {
 
   await pressControl(page, 'Cancel');
   await pressControl(page, /^Bottle, Log/);
+  await expect(getControl(page, 'End sleep')).toBeVisible();
   await captureScreen(page, 'newborn-bottle-during-sleep');
 });
 
@@ -49,9 +50,11 @@ test('nursing from the first side to Done', async ({ page }) => {
   await captureScreen(page, 'nursing-idle');
 
   await pressControl(page, /^Left/);
-  await advanceTime(page, 300 * MS_PER_SECOND);
+  await expect(getControl(page, 'Left, running')).toBeVisible();
+  await advanceTime(page, 5 * MS_PER_MINUTE);
   await pressControl(page, 'Right');
-  await advanceTime(page, 192 * MS_PER_SECOND);
+  await expect(getControl(page, 'Right, running')).toBeVisible();
+  await advanceTime(page, 3 * MS_PER_MINUTE);
   await captureScreen(page, 'nursing-running');
 
   await pressControl(page, 'Close');
@@ -59,9 +62,11 @@ test('nursing from the first side to Done', async ({ page }) => {
 
   await pressControl(page, 'Nursing in progress');
   await pressControl(page, 'Right, running');
+  await expect(getControl(page, 'Right, paused')).toBeVisible();
   await captureScreen(page, 'nursing-paused');
 
   await pressControl(page, 'Done');
+  await expect(getControl(page, 'Undo')).toBeVisible();
   await captureScreen(page, 'newborn-nursing-saved');
 });
 

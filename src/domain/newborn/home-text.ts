@@ -46,11 +46,13 @@ export function describeLastSleep(
   return `Slept ${formatShortDuration(endAt - startAt)}, until ${formatter.formatTime(endAt)}`;
 }
 
-/** Returns the time of `instant`, with its date when that is not today's. */
+/** Returns "2:30 AM" or, for another day, "yesterday, 10:45 PM", to follow a word such as "Since". */
 export function formatRecentTime(instant: number, now: number, formatter: Formatter): string {
   const { timeZone } = formatter;
   const isToday = getLocalDate(instant, timeZone) === getLocalDate(now, timeZone);
-  return isToday ? formatter.formatTime(instant) : formatter.formatDateTime(instant, now);
+  return isToday
+    ? formatter.formatTime(instant)
+    : formatter.formatDateTime(instant, now).replace('Yesterday', 'yesterday');
 }
 
 /** Returns "90 ml", or null when `entry` has no amount. */

@@ -15,7 +15,7 @@ import { ACTION_TEXT_MAXIMUM_SCALE } from './action-layout';
 type RowType = 'nursing' | 'diaper';
 
 const TITLES: Record<RowType, string> = { nursing: 'Nurse', diaper: 'Diaper' };
-const BUTTON_WIDTHS: Record<RowType, number> = { nursing: 84, diaper: 62 };
+const BUTTON_WIDTHS: Record<RowType, number> = { nursing: 84, diaper: 60 };
 
 interface RowLinkProps {
   type: RowType;

@@ -19,14 +19,17 @@ const MINIMUM_DIAMETER = 240;
 const DISC_SPACING = 56;
 
 function StartButton({ feed, onPress }: { feed: NursingFeed; onPress: () => void }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const formatter = useFormatter();
   const text = useClockValue((now) => `Started ${formatRecentTime(feed.startAt, now, formatter)}`);
   return (
     <Touchable
       label={`${text}, change start`}
       onPress={onPress}
-      style={[styles.startButton, { backgroundColor: colors.surface }]}
+      style={[
+        styles.startButton,
+        { backgroundColor: isDark ? colors.surfaceMuted : colors.surface },
+      ]}
     >
       <Icon glyph={IconClockEdit} size={18} />
       <Text variant="captionBold" maximumScale={1.4}>
@@ -63,6 +66,8 @@ export function NursingDial({ feed, onMoveStart }: NursingDialProps): ReactEleme
       <LiveText
         role="timer"
         variant="stopwatch"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         getText={(now) => formatNursingStopwatch(feed, now)}
       />
       <View style={styles.startArea}>

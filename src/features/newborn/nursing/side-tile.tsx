@@ -64,6 +64,8 @@ export function SideTile({ activity, side, onPress }: SideTileProps): ReactEleme
       </Text>
       <LiveText
         variant="hero"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         color={color}
         maximumScale={1}
         getText={(now) => formatNursingStopwatch(activity.openNursing, now, side)}

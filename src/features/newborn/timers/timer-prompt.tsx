@@ -14,6 +14,7 @@ import {
   isTimerForgotten,
 } from '@/domain/newborn/timer-prompts';
 import { useRunCommand } from '@/state/app-context';
+import { useAppState } from '@/state/app-state-hooks';
 
 import { useDistinguishingName } from '../use-distinguishing-name';
 import { useLogConfirmations } from '../use-log-confirmations';
@@ -28,7 +29,7 @@ interface TimerPromptProps {
   onAskForEnd: (timer: ChildTimer) => void;
 }
 
-/** Asks about a forgotten timer or else about a feed during a sleep. Renders nothing otherwise. */
+/** Asks about any child's forgotten timer, or else about a feed during this child's sleep. */
 export function TimerPrompt({
   activity,
   scrollViewRef,
@@ -38,10 +39,12 @@ export function TimerPrompt({
   const performAction = usePerformAction();
   const { formatTime } = useFormatter();
   const { describeEnd } = useLogConfirmations();
-  const { childId, openNursing, openSleep, lastFeed } = activity;
-  const name = useDistinguishingName()(childId);
+  const getDistinguishingName = useDistinguishingName();
+  const activities = useAppState((state) => state.activities);
+  const { childId, lastFeed } = activity;
   const [declinedTimerIds, setDeclinedTimerIds] = useState<readonly string[]>([]);
-  const timers = [openNursing, openSleep]
+  const timers = activities
+    .flatMap(({ openNursing, openSleep }) => [openNursing, openSleep])
     .filter((timer) => timer !== null)
     .filter(({ id }) => !declinedTimerIds.includes(id));
   const forgottenIndex = useClockValue((now) =>
@@ -63,6 +66,7 @@ export function TimerPrompt({
 
   if (forgottenTimer) {
     const { id, type } = forgottenTimer;
+    const name = getDistinguishingName(forgottenTimer.childId);
     const subject = name === null ? 'Still' : `Is ${name} still`;
     const hours = FORGOTTEN_THRESHOLD_HOURS[type];
     return (
@@ -79,6 +83,7 @@ export function TimerPrompt({
     );
   }
   if (hasFeedDuringSleep && lastFeed) {
+    const name = getDistinguishingName(childId);
     const owner = name === null ? 'the' : `${name}’s`;
     return (
       <PromptCard
