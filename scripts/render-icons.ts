@@ -6,8 +6,9 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromiumPath } from '../e2e/support/chromium-path';
+
 const ASSET_DIRECTORY = path.join(__dirname, '..', 'assets');
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
 const IMAGES = [
   // The App Store rejects an icon that has an alpha channel.
@@ -21,7 +22,7 @@ const IMAGES = [
 ];
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
     const page = await browser.newPage();
     for (const { name, sizePx, isTransparent } of IMAGES) {

@@ -25,6 +25,8 @@ export function BabyIsHereSheet(): ReactElement {
     { id: createId(), name: '', birthDate: today },
   ]);
   const hasSeveralBabies = forms.length > 1;
+  const drafts = forms.map((form) => ({ id: form.id, ...parseChildFormValues(form) }));
+  const hasFieldErrors = drafts.some((draft) => validateChild(draft, today).length > 0);
 
   function addBaby(): void {
     setForms([...forms, { id: createId(), name: '', birthDate: forms.at(-1)?.birthDate ?? today }]);
@@ -39,8 +41,7 @@ export function BabyIsHereSheet(): ReactElement {
   }
 
   async function saveBabies(): Promise<SubmissionResult> {
-    const drafts = forms.map((form) => ({ id: form.id, ...parseChildFormValues(form) }));
-    if (drafts.some((draft) => validateChild(draft, today).length > 0)) {
+    if (hasFieldErrors) {
       return 'invalid';
     }
     await runCommand((context) => recordBirth(context, drafts));
@@ -54,6 +55,7 @@ export function BabyIsHereSheet(): ReactElement {
       glyph={IconSunrise}
       tone="contraction"
       hasUnsavedChanges={forms.some(({ name, birthDate }) => name !== '' || birthDate !== today)}
+      hasFieldErrors={hasFieldErrors}
       onSave={saveBabies}
       onSaved={returnToHome}
     >

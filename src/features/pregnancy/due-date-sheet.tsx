@@ -58,6 +58,7 @@ export function DueDateSheet(): ReactElement {
       glyph={IconCalendarHeart}
       tone="contraction"
       hasUnsavedChanges={draftDueDate !== originalDueDate}
+      hasFieldErrors={hasError}
       onSave={saveDueDate}
       onSaved={isNewPregnancy ? returnToHome : closeScreen}
     >

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { useToday } from '@/components/clock-hooks';
-import { EmptyState } from '@/components/empty-state';
 import { useFormatter } from '@/components/environment';
+import { Scene } from '@/components/scene';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/spacing';
@@ -32,18 +33,26 @@ export function NeutralHome({ sessionCard, switcher }: HomeSlots): ReactElement 
         {formatDate(today, 'long')}
       </Text>
       {switcher}
-      <View style={styles.message}>
-        <EmptyState
-          sceneVariant="night"
-          title="Here if you need it"
-          message="There’s nothing you have to do. Anything you saved is still in History."
-        />
-      </View>
+      <Card style={styles.card}>
+        <View style={styles.scene}>
+          <Scene variant="night" groundColor="surface" />
+        </View>
+        <View style={styles.message}>
+          <Text variant="heading" align="center">
+            Here if you need it
+          </Text>
+          <Text color="textMuted" align="center">
+            There’s nothing you have to do. Anything you saved is still in History.
+          </Text>
+        </View>
+      </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.xs },
-  message: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
+  scene: { flexGrow: 1, minHeight: 160 },
+  message: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.xxl },
 });

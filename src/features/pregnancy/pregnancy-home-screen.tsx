@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isSessionEmpty } from '@/domain/labor/session-rules';
 import { useAppState, useProfile } from '@/state/app-state-hooks';
 
 import type { HomeSlots } from './home-slots';
@@ -8,7 +9,10 @@ import { WeeklyHome } from './weekly-home';
 
 export function PregnancyHomeScreen({ sessionCard, switcher }: HomeSlots): ReactElement {
   const { dueDate } = useProfile();
-  const hasSession = useAppState(({ currentSession }) => currentSession !== null);
+  const hasSession = useAppState(
+    ({ currentSession, contractions }) =>
+      currentSession !== null && !isSessionEmpty(currentSession, contractions),
+  );
   const slots = { sessionCard: hasSession ? sessionCard : null, switcher };
   if (dueDate === null) {
     return <NeutralHome {...slots} />;

@@ -1,7 +1,7 @@
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { FIRST_PREGNANCY_WEEK, LAST_PREGNANCY_WEEK } from '@/domain/pregnancy';
@@ -20,9 +20,15 @@ interface WeekBrowserProps {
 
 /** The week ring between its two arrows. It grows into the height that the screen leaves free. */
 export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps): ReactElement {
-  const [ringArea, setRingArea] = useState({ width: MINIMUM_RING_SIZE, height: MINIMUM_RING_SIZE });
+  const windowHeight = useWindowDimensions().height;
+  const [ringArea, setRingArea] = useState({
+    width: MINIMUM_RING_SIZE,
+    height: MINIMUM_RING_SIZE,
+    windowHeight,
+  });
   // Other weeks have longer or shorter text. A fixed height keeps the arrows under the thumb.
-  const heightStyle = isCurrentWeek ? styles.flexibleHeight : { height: ringArea.height };
+  const isHeightFixed = !isCurrentWeek && ringArea.windowHeight === windowHeight;
+  const heightStyle = isHeightFixed ? { height: ringArea.height } : styles.flexibleHeight;
   return (
     <View style={[styles.browser, heightStyle]}>
       <IconButton
@@ -32,7 +38,10 @@ export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps)
         isDisabled={week === FIRST_PREGNANCY_WEEK}
         onPress={() => onChange(week - 1)}
       />
-      <View style={styles.ringArea} onLayout={(event) => setRingArea(event.nativeEvent.layout)}>
+      <View
+        style={styles.ringArea}
+        onLayout={(event) => setRingArea({ ...event.nativeEvent.layout, windowHeight })}
+      >
         <View
           accessible
           role="img"

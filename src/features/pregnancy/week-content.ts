@@ -9,7 +9,7 @@ const CONTENT_BY_WEEK: Record<number, WeekContent> = {
   4: {
     sizeComparison: 'a poppy seed',
     growthText: 'A tiny cluster of cells is settling in and making itself at home.',
-    tip: 'If you haven’t yet, ask your doctor or midwife when they’d like to see you.',
+    tip: 'Ask your doctor or midwife when they’d like to see you first.',
   },
   5: {
     sizeComparison: 'a sesame seed',
@@ -89,7 +89,7 @@ const CONTENT_BY_WEEK: Record<number, WeekContent> = {
   20: {
     sizeComparison: 'a banana',
     growthText: 'Halfway there. Your baby practices swallowing and may suck a thumb.',
-    tip: 'Mark the halfway point with something small: a meal, a letter, a day off.',
+    tip: 'Mark halfway with something small: a meal, a letter, a day off.',
   },
   21: {
     sizeComparison: 'a carrot',
@@ -194,7 +194,7 @@ const CONTENT_BY_WEEK: Record<number, WeekContent> = {
   41: {
     sizeComparison: 'a giant sunflower',
     growthText: 'Hair and nails keep growing. Many babies arrive around now.',
-    tip: 'Waiting is hard. Plan one nice thing a day, and talk next steps with your doctor or midwife.',
+    tip: 'Waiting is hard. Ask your doctor or midwife what comes next.',
   },
   42: {
     sizeComparison: 'a basket of fruit',

@@ -12,6 +12,8 @@ import { useTheme } from '@/theme/theme';
 import { formatFetalSize } from './size-text';
 import { getWeekContent } from './week-content';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface WeekDetailsProps {
   week: number;
   isCurrentWeek: boolean;
@@ -20,19 +22,22 @@ interface WeekDetailsProps {
 export function WeekDetails({ week, isCurrentWeek }: WeekDetailsProps): ReactElement {
   const { hasLargeText } = useTheme();
   const { sizeComparison, growthText, tip } = getWeekContent(week);
+  const unbreakableComparison = sizeComparison.replaceAll(' ', NO_BREAK_SPACE);
   const sizeText = formatFetalSize(week, useFormatter());
   return (
     <>
       <View style={styles.growth}>
         <Text role="heading" variant="heading" align="center">
-          About the size of {sizeComparison}
+          About the size of {unbreakableComparison}
         </Text>
         {sizeText !== null && (
           <Text variant="caption" color="textMuted" align="center">
             {sizeText}
           </Text>
         )}
-        <Text align="center">{growthText}</Text>
+        <Text align="center" style={styles.growthText}>
+          {growthText}
+        </Text>
       </View>
       <Card style={styles.tipCard}>
         {!hasLargeText && <IconBadge glyph={IconLeaf} tone="diaper" />}
@@ -49,6 +54,7 @@ export function WeekDetails({ week, isCurrentWeek }: WeekDetailsProps): ReactEle
 
 const styles = StyleSheet.create({
   growth: { gap: SPACING.xs },
+  growthText: { alignSelf: 'center', maxWidth: 320 },
   tipCard: { flexDirection: 'row', gap: SPACING.md },
   tipTexts: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import {
   formatRelativeWeek,
 } from '@/domain/format/pregnancy-text';
 import { getTrimester, type PregnancyProgress } from '@/domain/pregnancy';
-import { SPACING } from '@/theme/spacing';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 interface WeekHeaderProps {
@@ -34,43 +34,60 @@ export function WeekHeader({
   const weekText = isCurrentWeek
     ? formatGestationalAge(progress)
     : formatRelativeWeek(week, progress.week);
-  const countdownAlignment = hasLargeText ? 'left' : 'right';
+  const isPastDue = progress.remainingDayCount < 0;
+  const lineStyle = hasLargeText ? styles.stackedLine : styles.line;
   return (
-    <View style={[styles.header, !hasLargeText && styles.row]}>
-      <View style={!hasLargeText && styles.titles}>
-        <Text role="heading" variant="hero">
+    <View style={styles.header}>
+      <View style={[lineStyle, styles.titleLine]}>
+        <Text role="heading" variant="hero" style={styles.title}>
           Week {week}
         </Text>
+        {isCurrentWeek ? (
+          <Text
+            variant={isPastDue ? 'bodyBold' : 'button'}
+            color="contraction"
+            align={hasLargeText ? 'left' : 'right'}
+            style={styles.countdown}
+          >
+            {formatCountdown(progress)}
+          </Text>
+        ) : (
+          <Button
+            label={`Back to week ${progress.week}`}
+            variant="tinted"
+            tone="contraction"
+            size="compact"
+            onPress={onShowCurrentWeek}
+            style={styles.backButton}
+          />
+        )}
+      </View>
+      <View style={[lineStyle, styles.captionLine]}>
         <Text variant="caption" color="textMuted">
           {weekText} · {getTrimester(week)} trimester
         </Text>
+        {isCurrentWeek && (
+          <Text variant="caption" color="textMuted">
+            Due {formatDate(dueDate, 'short')}
+          </Text>
+        )}
       </View>
-      {isCurrentWeek ? (
-        <View style={!hasLargeText && styles.countdown}>
-          <Text variant="button" color="contraction" align={countdownAlignment}>
-            {formatCountdown(progress)}
-          </Text>
-          <Text variant="caption" color="textMuted" align={countdownAlignment}>
-            Due {formatDate(dueDate, 'long')}
-          </Text>
-        </View>
-      ) : (
-        <Button
-          label="This week"
-          accessibilityLabel={`Back to this week, week ${progress.week}`}
-          variant="tinted"
-          tone="contraction"
-          size="compact"
-          onPress={onShowCurrentWeek}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flexGrow: 1 },
-  countdown: { flexShrink: 1, alignSelf: 'flex-end' },
+  header: { paddingHorizontal: SPACING.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+  stackedLine: { alignItems: 'flex-start' },
+  titleLine: { minHeight: TOUCH_TARGET_SIZE },
+  title: { flexShrink: 0 },
+  captionLine: { flexWrap: 'wrap' },
+  countdown: { flexShrink: 1, paddingBottom: SPACING.xs },
+  backButton: { flexShrink: 1 },
 });

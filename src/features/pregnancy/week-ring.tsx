@@ -11,7 +11,7 @@ import { getWeekDrawing } from './size-drawings/week-drawings';
 const RING_RADIUS = 97;
 const DASH_FRACTION = 0.5;
 const FIRST_DASH_OPACITY = 0.3;
-const DRAWING_SCALE = 1.06;
+const DRAWING_SCALE = 1.12;
 const STARS_PATH =
   'M-64-36q0 5 5 5q-5 0-5 5q0-5-5-5q5 0 5-5zM66 28q0 4 4 4q-4 0-4 4q0-4-4-4q4 0 4-4zM56 47q0 2.5 2.5 2.5q-2.5 0-2.5 2.5q0-2.5-2.5-2.5q2.5 0 2.5-2.5z';
 
