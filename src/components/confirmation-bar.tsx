@@ -16,6 +16,7 @@ import {
   useShownConfirmation,
 } from './confirmation-context';
 import { Icon } from './icon';
+import { preventBreaksAroundNumbers } from './line-breaks';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -26,13 +27,8 @@ function isExpired({ kind, shownAt }: ShownConfirmation, now: number): boolean {
   return kind !== 'failure' && Math.abs(now - shownAt) > DISPLAY_DURATION_MS;
 }
 
-/** Keeps a value such as "Left 5 min" on one line. */
-function preventBreaksAroundNumbers(message: string): string {
-  return message.replace(/ ?\d+ ?/g, (match) => match.replace(/ /g, '\u00a0'));
-}
-
 function Bar({ confirmation }: { confirmation: ShownConfirmation }): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, hasLargeText } = useTheme();
   const { dismissConfirmation } = useConfirmation();
   const { message, kind = 'success', actions = [] } = confirmation;
   const tone = kind === 'failure' ? 'danger' : (confirmation.tone ?? 'accent');
@@ -42,7 +38,7 @@ function Bar({ confirmation }: { confirmation: ShownConfirmation }): ReactElemen
       entering={FadeInDown.duration(160)}
       style={[styles.bar, { backgroundColor, borderColor: colors.border }]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, hasLargeText && styles.fullWidthMessage]}>
         <Icon glyph={GLYPHS[kind]} color={tone} size={20} />
         <Text maximumScale={1.5} style={styles.messageText}>
           {preventBreaksAroundNumbers(message)}
@@ -112,6 +108,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  fullWidthMessage: { flexBasis: '100%', paddingBottom: 0 },
   messageText: { flex: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
   action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.sm },

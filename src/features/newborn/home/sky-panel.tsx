@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useClockValue } from '@/components/clock-hooks';
 import { useFormatter } from '@/components/environment';
 import { Icon } from '@/components/icon';
+import { preventBreaksAroundNumbers } from '@/components/line-breaks';
 import { LiveText } from '@/components/live-text';
 import { Scene } from '@/components/scene';
 import { Text } from '@/components/text';
@@ -62,7 +63,7 @@ export function SkyPanel({ activity, onMoveSleepStart }: SkyPanelProps): ReactEl
         <LiveText
           maximumScale={1.5}
           style={styles.lastSleep}
-          getText={(now) => describeLastSleep(activity, now, formatter)}
+          getText={(now) => preventBreaksAroundNumbers(describeLastSleep(activity, now, formatter))}
         />
       )}
     </View>

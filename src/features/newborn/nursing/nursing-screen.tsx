@@ -74,7 +74,7 @@ export function NursingScreen(): ReactElement {
         onMoveStart={(timer) => controls.setQuestion({ field: 'startAt', timer })}
       />
       {lastSideOrder !== null && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" maximumScale={1.4}>
           {`Last time: ${lastSideOrder}`}
         </Text>
       )}

@@ -73,7 +73,7 @@ export function TimerPrompt({
       <PromptCard
         key={id}
         timerType={type}
-        question={`${subject} ${TIMER_STATES[type]}? The timer has been on for over ${hours} hours.`}
+        question={`${subject} ${TIMER_STATES[type]}? It’s been over ${hours} hours.`}
         acceptLabel="Set end time"
         declineLabel={`Still ${TIMER_STATES[type]}`}
         onAccept={() => onAskForEnd(forgottenTimer)}
