@@ -1,5 +1,4 @@
 import { Circle, CornerPathEffect, Path } from '@shopify/react-native-skia';
-import { curveLinearClosed, line } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ColorName } from '@/theme/colors';
@@ -8,6 +7,7 @@ import { useTheme } from '@/theme/theme';
 import { type AxisLabel, getAxisMaximum, getBandCenter } from './axis';
 import { type BandSelection, BandSelector } from './band-selector';
 import { ChartFrame, type PlotSize } from './chart-frame';
+import { getRectanglePath } from './rectangle-path';
 
 const PLOT_HEIGHT = 112;
 const BAR_WIDTH_RATIO = 0.66;
@@ -17,8 +17,6 @@ const UNSELECTED_OPACITY = 0.42;
 const NO_DATA_MARK_RADIUS = 2.5;
 const TICK_POSITIONS = [0, 0.5, 1];
 
-const getPolygonPath = line().curve(curveLinearClosed);
-
 interface BarChartProps {
   /** A null value has no data, and is drawn as a small ring instead of a bar. */
   values: readonly (number | null)[];
@@ -26,18 +24,6 @@ interface BarChartProps {
   xLabels: readonly AxisLabel[];
   formatTick: (value: number) => string;
   selection: BandSelection;
-}
-
-function getBarPath(centerX: number, barWidth: number, top: number, bottom: number): string {
-  const left = centerX - barWidth / 2;
-  const right = centerX + barWidth / 2;
-  const path = getPolygonPath([
-    [left, bottom],
-    [left, top],
-    [right, top],
-    [right, bottom],
-  ]);
-  return path ?? '';
 }
 
 export function BarChart({
@@ -74,7 +60,12 @@ export function BarChart({
         );
       }
       const barHeight = Math.max(MINIMUM_BAR_HEIGHT, (value / axisMaximum) * height);
-      const path = getBarPath(centerX, barWidth, height - barHeight, height);
+      const path = getRectanglePath(
+        centerX - barWidth / 2,
+        height - barHeight,
+        barWidth,
+        barHeight,
+      );
       return (
         <Path key={index} path={path} color={colors[color]} opacity={opacity}>
           <CornerPathEffect r={Math.min(BAR_CORNER_RADIUS, barWidth / 2)} />

@@ -1,15 +1,13 @@
 import { createCommandRunner } from '@/commands/command-runner';
-import { ENTITLEMENT_ID } from '@/domain/entitlement';
 import type { Ownership } from '@/services/store-billing';
 import { createFakeEntitlementService } from '@dev/fakes/fake-entitlement-service';
 import { createFakeStoreBilling, type StoreOutcome } from '@dev/fakes/fake-store-billing';
 import { createCommandContext } from '@test/command-context';
+import { ACTIVE_ENTITLEMENT } from '@test/entitlement-data';
 import { DEFAULT_NOW } from '@test/instants';
 
-const CACHED_ENTITLEMENT = { id: ENTITLEMENT_ID, pro: true, checkedAt: 1000, updatedAt: 1000 };
-
 async function createService(outcome: StoreOutcome, { isCached = false } = {}) {
-  const context = await createCommandContext(isCached ? { entitlement: CACHED_ENTITLEMENT } : {});
+  const context = await createCommandContext(isCached ? { entitlement: ACTIVE_ENTITLEMENT } : {});
   const { database } = context;
   const store = createFakeStoreBilling({ outcome });
   const reportError = jest.fn();
@@ -133,7 +131,7 @@ describe('refreshStatus', () => {
     const { service, database } = await createService('offline', { isCached: true });
 
     expect(await service.refreshStatus()).toBe('unreachable');
-    expect(await database.entitlement.findAll()).toEqual([CACHED_ENTITLEMENT]);
+    expect(await database.entitlement.findAll()).toEqual([ACTIVE_ENTITLEMENT]);
   });
 
   it('is still waiting for a slow store after 4,999 ms', async () => {

@@ -23,7 +23,10 @@ export function PaywallHero(): ReactElement {
         <Text role="heading" variant="heading">
           See the rhythm in your days
         </Text>
-        <Text variant="caption">Unlock 7- and 30-day trends. Everything else stays free.</Text>
+        <View>
+          <Text variant="caption">Unlock 7- and 30-day trends.</Text>
+          <Text variant="caption">Everything else stays free.</Text>
+        </View>
       </View>
     </Card>
   );
@@ -49,6 +52,6 @@ export function PaywallPreview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { overflow: 'hidden', paddingBottom: 44 },
+  hero: { overflow: 'hidden', paddingBottom: SPACING.xxl },
   heroTexts: { gap: SPACING.xs },
 });
