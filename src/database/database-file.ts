@@ -1,8 +1,8 @@
 import type { SqliteConnection } from '@/services/sqlite-driver';
 
 import { NewerDatabaseError } from './database';
-import { runInTransaction, truncateWriteAheadLog } from './sqlite-storage/shared-connection';
-import type { Table } from './sqlite-storage/table';
+import { executeAtomically, truncateWriteAheadLog } from './sqlite-storage/shared-connection';
+import { buildDeleteAllSql, type Table } from './sqlite-storage/table';
 
 /** Stored in `PRAGMA user_version`. Increment it when an earlier release would misread the file. */
 export const DATABASE_VERSION = 1;
@@ -23,12 +23,11 @@ export async function prepareDatabaseFile(connection: SqliteConnection): Promise
   await truncateWriteAheadLog(connection);
 }
 
-/** Deletes every row of `tables` in one transaction. `secure_delete` zeroes the freed pages. */
+/** Deletes every row of `tables` in one transaction. */
 export async function eraseTables(
   connection: SqliteConnection,
   tables: readonly Table[],
 ): Promise<void> {
-  const sql = tables.map(({ sqlName }) => `DELETE FROM ${sqlName}`).join(';\n');
-  await runInTransaction(connection, () => connection.execute(sql));
+  await executeAtomically(connection, tables.map(buildDeleteAllSql).join(';\n'));
   await truncateWriteAheadLog(connection);
 }

@@ -14,6 +14,7 @@ const PAGE: EntryQuery = { order: 'newest-first', limit: 50 };
 const CURSOR = { startAt: DEFAULT_NOW, id: 'entry-1' };
 const CHILD_IDS = ['child-1', 'child-2', null];
 
+const JSON_LOOKUP_STEP = 'SEARCH entries-0.json USING INTEGER PRIMARY KEY (rowid=?)';
 const START_RANGE = 'startAt>? AND startAt<?';
 const BY_START = `_deleted=? AND ${START_RANGE}`;
 const BY_TYPE = `_deleted=? AND type=? AND ${START_RANGE}`;
@@ -42,7 +43,7 @@ async function explainOperation(operation: Operation): Promise<string[]> {
 /** Returns the distinct index constraints of `steps`; a table scan is returned whole. */
 function getConstraints(steps: readonly string[]): string[] {
   const constraints = steps
-    .filter((step) => step.includes('entries-0'))
+    .filter((step) => step.includes('entries-0') && step !== JSON_LOOKUP_STEP)
     .map((step) => /^SEARCH .* \((.*)\)$/.exec(step)?.[1] ?? step);
   return [...new Set(constraints)];
 }

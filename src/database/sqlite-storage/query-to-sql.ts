@@ -1,6 +1,6 @@
 import type { SqlValue } from '@/services/sqlite-driver';
 
-import { getIndexSqlName, JSON_COLUMN, quoteIdentifier, type Table } from './table';
+import { buildJsonColumnSql, getIndexIdentifier, quoteIdentifier, type Table } from './table';
 
 type Selector = Record<string, unknown>;
 
@@ -111,7 +111,9 @@ function splitSelector({ selector, index = [] }: StorageQuery): object[] {
 }
 
 function buildSource(table: Table, { index }: StorageQuery): string {
-  return index ? `${table.sqlName} INDEXED BY ${getIndexSqlName(table, index)}` : table.sqlName;
+  return index
+    ? `${table.mainIdentifier} INDEXED BY ${getIndexIdentifier(table, index)}`
+    : table.mainIdentifier;
 }
 
 /** Returns null when the selector or the sort of `query` cannot be executed in SQL. */
@@ -126,7 +128,7 @@ export function buildSelectStatement(table: Table, query: StorageQuery): SqlStat
   }
   // A compound SELECT can only be ordered by its result columns.
   const sortColumns = conditions.length > 1 ? sortTerms.map(([field]) => field) : [];
-  const columns = [JSON_COLUMN, ...sortColumns.map(quoteIdentifier)].join(', ');
+  const columns = [buildJsonColumnSql(table), ...sortColumns.map(quoteIdentifier)].join(', ');
   const prefix = `SELECT ${columns} FROM ${buildSource(table, query)} WHERE `;
   const { sql, parameters } = joinStatements(conditions, ` UNION ALL ${prefix}`);
   const order = sortTerms.map(

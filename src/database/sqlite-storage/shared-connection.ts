@@ -28,6 +28,10 @@ export async function runInTransaction(
   }
 }
 
+export function executeAtomically(connection: SqliteConnection, sql: string): Promise<void> {
+  return runInTransaction(connection, () => connection.execute(sql));
+}
+
 /**
  * Empties the write-ahead log, which holds earlier versions of deleted rows. It never rejects: the
  * deletion is already committed, and the next launch repeats a checkpoint that failed.

@@ -4,9 +4,9 @@ import {
   type RxStorage,
 } from 'rxdb/plugins/core';
 
-import { runInTransaction, type SharedConnection } from './shared-connection';
+import { executeAtomically, type SharedConnection } from './shared-connection';
 import { type SqliteStorageInternals, SqliteStorageInstance } from './storage-instance';
-import { buildCreateTableSql, describeTable } from './table';
+import { buildCreateSql, describeTable } from './table';
 
 export type SqliteStorage = RxStorage<SqliteStorageInternals, unknown>;
 
@@ -18,9 +18,7 @@ export function createSqliteStorage(withConnection: SharedConnection): SqliteSto
     async createStorageInstance(parameters) {
       ensureRxStorageInstanceParamsAreCorrect(parameters);
       const table = describeTable(parameters.collectionName, parameters.schema);
-      await withConnection((connection) =>
-        runInTransaction(connection, () => connection.execute(buildCreateTableSql(table))),
-      );
+      await withConnection((connection) => executeAtomically(connection, buildCreateSql(table)));
       return new SqliteStorageInstance(parameters, { table, withConnection });
     },
   };

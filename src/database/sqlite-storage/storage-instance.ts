@@ -28,11 +28,19 @@ import type { SqliteConnection } from '@/services/sqlite-driver';
 
 import { buildCountStatement, buildSelectStatement, type SqlStatement } from './query-to-sql';
 import {
+  executeAtomically,
   runInTransaction,
   type SharedConnection,
   truncateWriteAheadLog,
 } from './shared-connection';
-import { buildSelectByIdsSql, buildUpsertSql, JSON_COLUMN, type Table } from './table';
+import {
+  buildCleanupSql,
+  buildDropSql,
+  buildSelectAllSql,
+  buildSelectByIdsSql,
+  buildUpsertSql,
+  type Table,
+} from './table';
 
 export interface SqliteStorageInternals {
   table: Table;
@@ -139,10 +147,8 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   }
 
   async cleanup(minimumDeletedTime: number): Promise<boolean> {
-    const sql = `DELETE FROM ${this.internals.table.sqlName} WHERE _deleted = 1 AND "_meta.lwt" < ?`;
-    await this.internals.withConnection((connection) =>
-      connection.query(sql, [now() - minimumDeletedTime]),
-    );
+    const sql = buildCleanupSql(this.internals.table, now() - minimumDeletedTime);
+    await this.internals.withConnection((connection) => executeAtomically(connection, sql));
     return true;
   }
 
@@ -152,7 +158,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
 
   async remove(): Promise<void> {
     await this.internals.withConnection((connection) =>
-      connection.execute(`DROP TABLE IF EXISTS ${this.internals.table.sqlName}`),
+      executeAtomically(connection, buildDropSql(this.internals.table)),
     );
     await this.close();
   }
@@ -170,8 +176,8 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   }
 
   private async selectDocuments(connection: SqliteConnection, { sql, parameters }: SqlStatement) {
-    const rows = await connection.query<{ [JSON_COLUMN]: string }>(sql, parameters);
-    return rows.map((row) => JSON.parse(row[JSON_COLUMN]) as RxDocumentData<Document>);
+    const rows = await connection.query<{ json: string }>(sql, parameters);
+    return rows.map((row) => JSON.parse(row.json) as RxDocumentData<Document>);
   }
 
   private readDocuments(statement: SqlStatement) {
@@ -187,7 +193,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
 
   /** Reads the whole table. Only RxDB's queries on its own small metadata table take this path. */
   private async scanDocuments(query: FilledMangoQuery<Document>) {
-    const sql = `SELECT ${JSON_COLUMN} FROM ${this.internals.table.sqlName}`;
+    const sql = buildSelectAllSql(this.internals.table);
     const documents = await this.readDocuments({ sql, parameters: [] });
     return documents
       .filter(getQueryMatcher(this.schema, query))
