@@ -8,6 +8,7 @@ const DEVICES = {
 type DeviceName = keyof typeof DEVICES;
 
 const ANIMATION_DURATION_MS = 500;
+const REPAINT_FRAME_COUNT = 6;
 const deviceNames = (process.env.DEVICES ?? 'medium,small').split(',') as DeviceName[];
 const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 
@@ -18,6 +19,13 @@ async function emulateDevice(page: Page, deviceName: DeviceName): Promise<void> 
   await page.setViewportSize({ width, height });
 }
 
+/** Skia repaints a few frames after React, which outlasts any fixed delay on a busy machine. */
+async function waitForCanvases(page: Page): Promise<void> {
+  for (let frameIndex = 0; frameIndex < REPAINT_FRAME_COUNT; frameIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
 /** Saves the current screen in both themes on each device as `NAME.DEVICE.THEME.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const deviceName of deviceNames) {
@@ -25,6 +33,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await waitForCanvases(page);
       await page.screenshot({
         path: `${outputDirectory}/${name}.${deviceName}.${colorScheme}.png`,
       });
