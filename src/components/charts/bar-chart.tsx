@@ -54,8 +54,7 @@ export function BarChart({
             r={NO_DATA_MARK_RADIUS}
             style="stroke"
             strokeWidth={1.25}
-            color={colors.textMuted}
-            opacity={opacity}
+            color={index === selection.selectedIndex ? colors[color] : colors.textMuted}
           />
         );
       }

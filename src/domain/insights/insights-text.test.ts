@@ -1,4 +1,4 @@
-import { createBottleFeed, createSleep } from '@test/factories';
+import { createBottleFeed, createNursingFeed, createSleep } from '@test/factories';
 import { DEFAULT_LOCALE_SETTINGS } from '@test/fake-localization';
 import { DEFAULT_NOW, parseInstant } from '@test/instants';
 
@@ -6,7 +6,13 @@ import { getDay } from '../calendar';
 import { createFormatter } from '../format/formatter';
 import { getRegionalUnits, ML_PER_OUNCE } from '../units';
 import { getRhythmDay } from './daily-rhythm';
-import { formatAverage, formatChange, formatDayTotal, formatRhythmTimes } from './insights-text';
+import {
+  formatAverage,
+  formatChange,
+  formatDayBreakdown,
+  formatDayTotal,
+  formatRhythmTimes,
+} from './insights-text';
 import { getDayMetrics } from './metrics';
 
 const { timeZone } = DEFAULT_LOCALE_SETTINGS;
@@ -50,6 +56,17 @@ describe('formatDayTotal', () => {
     const day = getDayMetrics(bottles, TODAY, DEFAULT_NOW);
 
     expect(formatDayTotal(day, 'bottleMl', imperialFormatter)).toBe('13.2 oz');
+  });
+});
+
+describe('formatDayBreakdown', () => {
+  it.each([
+    [[createNursingFeed(), createNursingFeed(), createBottleFeed()], '2 nursing, 1 bottle'],
+    [[createNursingFeed()], null],
+  ])('names the kinds of feed only on a day with both (%#)', (feeds, expectedText) => {
+    const day = getDayMetrics(feeds, TODAY, DEFAULT_NOW);
+
+    expect(formatDayBreakdown(day, 'feedCount')).toBe(expectedText);
   });
 });
 

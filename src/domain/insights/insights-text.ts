@@ -86,8 +86,9 @@ export function formatDayTotal(day: DayMetrics, metric: Metric, formatter: Forma
 
 /** Returns the parts of a day's total, such as "6 wet, 3 dirty", or null when it has none. */
 export function formatDayBreakdown(day: DayMetrics, metric: Metric): string | null {
-  if (metric === 'feedCount' && day.feedCount !== null) {
-    return `${day.nursingCount} nursing, ${day.bottleCount} bottle`;
+  if (metric === 'feedCount') {
+    const hasBothKinds = day.nursingCount > 0 && day.bottleCount > 0;
+    return hasBothKinds ? `${day.nursingCount} nursing, ${day.bottleCount} bottle` : null;
   }
   if (metric === 'diaperCount' && day.diaperCount !== null) {
     return `${day.wetCount} wet, ${day.dirtyCount} dirty`;

@@ -203,7 +203,9 @@ describe('states', () => {
   it('shows no average on the first day of logging', async () => {
     await renderInsights(createNewbornData([createDiaper()]));
 
-    expect(await screen.findByText('Your daily average starts tomorrow.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The average appears once a day is complete.'),
+    ).toBeOnTheScreen();
   });
 
   it('recovers from a failed read with Try again', async () => {

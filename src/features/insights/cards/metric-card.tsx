@@ -55,7 +55,7 @@ function Average({ insights, metric }: MetricProps): ReactElement {
   if (trend.average === null) {
     return (
       <Text variant="caption" color="textMuted">
-        Your daily average starts tomorrow.
+        The average appears once a day is complete.
       </Text>
     );
   }

@@ -1,9 +1,14 @@
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { PRIMARY_BUTTON_HEIGHT, SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
 
 import type { PaywallResult } from '../entitlement/entitlement-service';
 import { PURCHASE_PENDING_MESSAGE, STORE_FAILURE_MESSAGE } from '../entitlement/store-messages';
@@ -19,6 +24,7 @@ interface PurchasePanelProps {
 
 /** The plans and the Subscribe button, or the reason why they are not offered. */
 export function PurchasePanel({ isPurchasePending, onClose }: PurchasePanelProps): ReactElement {
+  const { colors } = useTheme();
   const { products, retry } = useProducts();
   const { status, purchasePlan } = usePurchase(onClose);
   const { isRestoring, restorePurchases } = useRestorePurchases();
@@ -37,7 +43,12 @@ export function PurchasePanel({ isPurchasePending, onClose }: PurchasePanelProps
     return <Notice glyph={IconClock} title="Almost there" message={PURCHASE_PENDING_MESSAGE} />;
   }
   if (products === 'loading') {
-    return <Button label="Loading prices…" variant="neutral" isBusy onPress={retry} />;
+    return (
+      <Card color="surfaceMuted" style={styles.loading}>
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
+        <Text>Loading prices…</Text>
+      </Card>
+    );
   }
   if (!Array.isArray(products)) {
     return (
@@ -58,3 +69,13 @@ export function PurchasePanel({ isPurchasePending, onClose }: PurchasePanelProps
     />
   );
 }
+
+const styles = StyleSheet.create({
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: PRIMARY_BUTTON_HEIGHT,
+  },
+});
