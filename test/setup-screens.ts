@@ -25,3 +25,15 @@ console.error = (...values: unknown[]) => {
     printError(...values);
   }
 };
+
+// Jest has no layout. Without sizes FlashList is always at both of its ends and pages without end.
+// Its own jestSetup.js does the same, but in 2.0.2 it also replaces FlashList with a missing export.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 1200 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 60 }),
+  };
+});
