@@ -25,11 +25,14 @@ function createRequiredIssue(field: string): ValidationIssue {
 }
 
 function validateNursingSides(feed: NursingFeed, changes: EntryChanges): ValidationIssue[] {
+  if (feed.endAt === null) {
+    return [];
+  }
   const rangeIssues = [
     ...validateRange('leftSeconds', changes.leftSeconds ?? null, TYPED_SIDE_RANGE_SECONDS),
     ...validateRange('rightSeconds', changes.rightSeconds ?? null, TYPED_SIDE_RANGE_SECONDS),
   ];
-  if (rangeIssues.length > 0 || feed.endAt === null) {
+  if (rangeIssues.length > 0) {
     return rangeIssues;
   }
   const totalMs = getTotalSideMs(feed);

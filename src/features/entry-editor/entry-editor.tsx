@@ -99,6 +99,7 @@ export function EntryEditor({ originalEntry, changes, onChange }: EntryEditorPro
       tone={entry.type}
       saveLabel={isNew && entry.type === 'diaper' ? null : 'Save'}
       hasUnsavedChanges={hasChanges}
+      hasFieldErrors={issues.length > 0}
       onSave={() => saveChanges(changes)}
       renderHeaderAction={(submitForm) =>
         !isNew && (

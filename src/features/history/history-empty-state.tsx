@@ -31,7 +31,7 @@ const EMPTY_TEXTS: Record<EntryType | 'all', EmptyText> = {
   },
   sleep: {
     title: 'No sleep logged yet',
-    message: 'Tap Sleep on Home when your baby drifts off.',
+    message: 'Tap Sleep on Home to time a nap.',
     action: 'Add a past sleep',
   },
   diaper: {

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import IconArrowBarToUp from '@tabler/icons-react-native/IconArrowBarToUp';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,12 +31,17 @@ interface HistoryListProps {
 }
 
 function StateContainer({ children }: { children: ReactNode }): ReactElement {
-  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>;
+  return (
+    <ScrollView contentContainerStyle={[styles.content, styles.stateContent]}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** `scope` and `jumpDate` are read once; a new `key` starts a new list. */
 export function HistoryList({ scope, jumpDate, onJump }: HistoryListProps): ReactElement {
   const [{ pages, lastDate, readError }, pager] = useHistoryPager(scope, jumpDate);
+  const isFocused = useIsFocused();
   const [firstPage] = pages;
   const newerDate = firstPage?.newerDate ?? null;
   const items = useMemo(
@@ -109,10 +115,11 @@ export function HistoryList({ scope, jumpDate, onJump }: HistoryListProps): Reac
         getItemType={({ kind }) => kind}
         contentContainerStyle={styles.content}
         ListHeaderComponent={newerDate === null ? null : newerDaysButton}
-        onEndReached={pager.loadOlderPage}
+        // A hidden list can have no size, which would count as being at both ends.
+        onEndReached={isFocused ? pager.loadOlderPage : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
         // A jump starts at the top of the list, where loading newer days would displace its day.
-        onStartReached={lastDate === jumpDate ? undefined : pager.loadNewerPage}
+        onStartReached={isFocused && lastDate !== jumpDate ? pager.loadNewerPage : undefined}
         onStartReachedThreshold={PAGING_THRESHOLD}
       />
       {newerDate !== null && (
@@ -130,6 +137,7 @@ export function HistoryList({ scope, jumpDate, onJump }: HistoryListProps): Reac
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: BOTTOM_CLEARANCE },
+  stateContent: { paddingTop: SPACING.sm },
   top: { height: SPACING.xs },
   errorNotice: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   todayButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },

@@ -42,12 +42,12 @@ describe('createHistoryPager', () => {
     });
   });
 
-  it('keeps only the five oldest pages after deep scrolling', async () => {
+  it('keeps only the eight oldest pages after deep scrolling', async () => {
     const { pager } = await createLoadedPager();
 
     await loadOlderPages(pager, 9);
 
-    expect(getLoadedRange(pager)).toMatchObject({ newestDate: '2026-12-07', dayCount: 35 });
+    expect(getLoadedRange(pager)).toMatchObject({ newestDate: '2026-12-28', dayCount: 56 });
   });
 
   it('refreshes the same days after deep scrolling', async () => {
@@ -56,7 +56,7 @@ describe('createHistoryPager', () => {
 
     await pager.refresh();
 
-    expect(getLoadedRange(pager)).toMatchObject({ newestDate: '2026-12-07', dayCount: 35 });
+    expect(getLoadedRange(pager)).toMatchObject({ newestDate: '2026-12-28', dayCount: 56 });
   });
 
   it('prepends the next newer page after a jump', async () => {

@@ -10,8 +10,11 @@ import {
 import type { IsoDate } from '@/domain/calendar';
 import type { Clock } from '@/services/clock';
 
-/** Loading beyond this drops a page at the far end, which bounds memory and each refresh. */
-const MAXIMUM_PAGE_COUNT = 5;
+/**
+ * Loading beyond this drops a page at the far end, which bounds memory and each refresh. This many
+ * of the shortest pages must be taller than the list plus both of its paging thresholds.
+ */
+const MAXIMUM_PAGE_COUNT = 8;
 
 /** The consecutive pages that are in memory. */
 interface PageWindow {

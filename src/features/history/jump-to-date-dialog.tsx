@@ -26,28 +26,32 @@ export function JumpToDateDialog({
   const today = useToday();
   const [date, setDate] = useState(initialDate ?? today);
 
-  function renderPicker(onPick: (pickedDate: IsoDate) => void): ReactElement {
+  const pickerProps = {
+    label: 'Date',
+    mode: 'date',
+    value: getStartOfDay(date, timeZone),
+    maximum: getDay(today, timeZone).endAt - 1,
+    timeZone,
+    isDark,
+  } as const;
+
+  // Android's picker is already a dialog with its own buttons.
+  if (Platform.OS === 'android') {
     return (
       <DateTimePicker
-        label="Date"
-        mode="date"
-        value={getStartOfDay(date, timeZone)}
-        maximum={getDay(today, timeZone).endAt - 1}
-        timeZone={timeZone}
-        isDark={isDark}
-        onChange={(instant) => onPick(getLocalDate(instant, timeZone))}
+        {...pickerProps}
+        onChange={(instant) => onJump(getLocalDate(instant, timeZone))}
         onClose={onClose}
       />
     );
   }
-
-  // Android's picker is already a dialog with its own buttons.
-  if (Platform.OS === 'android') {
-    return renderPicker(onJump);
-  }
   return (
     <Dialog title="Jump to a date" onDismiss={onClose}>
-      {renderPicker(setDate)}
+      <DateTimePicker
+        {...pickerProps}
+        onChange={(instant) => setDate(getLocalDate(instant, timeZone))}
+        onClose={() => undefined}
+      />
       <Button label="Show this day" onPress={() => onJump(date)} />
       <Button label="Cancel" variant="neutral" onPress={onClose} />
     </Dialog>

@@ -6,7 +6,8 @@ import { ErrorText } from '@/components/error-text';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import type { Tone } from '@/theme/colors';
-import { SPACING } from '@/theme/spacing';
+import { RADIUS, SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
 
 import type { QuantityText } from './use-quantity-text';
 
@@ -17,6 +18,7 @@ interface NumberCardProps extends QuantityText {
 
 /** A large number that is typed. It shares a `NumberCardRow` with its counterpart. */
 export function NumberCard({ label, tone, unit, ...inputProps }: NumberCardProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Card style={styles.card}>
       <Text aria-hidden variant="captionBold" color={tone} align="center">
@@ -29,7 +31,7 @@ export function NumberCard({ label, tone, unit, ...inputProps }: NumberCardProps
         placeholder="–"
         inputMode="decimal"
         selectTextOnFocus
-        style={styles.input}
+        style={[styles.input, { backgroundColor: colors.background }]}
       />
       <Text variant="caption" color="textMuted" align="center">
         {unit}
@@ -55,6 +57,6 @@ export function NumberCardRow({ error, children }: NumberCardRowProps): ReactEle
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  card: { flex: 1, paddingVertical: SPACING.md },
-  input: { height: 54, textAlign: 'center' },
+  card: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
+  input: { height: 58, borderRadius: RADIUS.small, textAlign: 'center' },
 });

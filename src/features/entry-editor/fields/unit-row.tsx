@@ -26,15 +26,25 @@ const UNIT_CHOICES: UnitChoices = {
   ],
 };
 
+interface UnitRowProps {
+  preference: keyof UnitPreferences;
+  /** Called after the preference has been stored. */
+  onChanged?: () => void;
+}
+
 /** Changes one of the app's unit preferences. The entry's stored values are unaffected. */
-export function UnitRow({ preference }: { preference: keyof UnitPreferences }): ReactElement {
+export function UnitRow({ preference, onChanged }: UnitRowProps): ReactElement {
   const { units } = useFormatter();
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
 
   function changeUnit(unit: string): void {
+    if (unit === units[preference]) {
+      return;
+    }
     performAction(async () => {
       await runCommand((context) => updateProfile(context, { [preference]: unit }));
+      onChanged?.();
     }, 'Couldn’t change the unit');
   }
 

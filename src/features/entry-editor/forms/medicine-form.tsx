@@ -76,16 +76,8 @@ export function MedicineForm({ entry, form }: EntryFormProps<MedicineDose>): Rea
           onChangeText={(name) => form.addChanges({ name })}
           error={form.getError('name')}
         />
-        <TextField
-          label="Dose"
-          placeholder="Optional"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={form.changes.dose ?? entry.dose ?? ''}
-          onChangeText={(dose) => form.addChanges({ dose })}
-          error={form.getError('dose')}
-        />
       </RowGroup>
+      {/* Between the name and the dose, the notice stays in view while the keyboard is open. */}
       {history.status === 'ready' && entry.name !== '' && (
         <LastDoseNotice entry={entry} history={history.data} />
       )}
@@ -95,6 +87,15 @@ export function MedicineForm({ entry, form }: EntryFormProps<MedicineDose>): Rea
         </Notice>
       )}
       <RowGroup>
+        <TextField
+          label="Dose"
+          placeholder="Optional"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={form.changes.dose ?? entry.dose ?? ''}
+          onChangeText={(dose) => form.addChanges({ dose })}
+          error={form.getError('dose')}
+        />
         <StartField entry={entry} form={form} />
         <NoteField form={form} />
       </RowGroup>

@@ -5,6 +5,8 @@ import { RowGroup } from '@/components/row-group';
 import { isYoungInfantFever } from '@/domain/editing/fever';
 import type { TemperatureReading } from '@/domain/entry';
 import { TEMPERATURE_RANGE_CELSIUS } from '@/domain/entry-validation';
+import { parseNumberInput } from '@/domain/format/number-input';
+import { convertToCelsius } from '@/domain/units';
 
 import type { EntryFormProps } from '../entry-form-state';
 import { NoteField, StartField } from '../fields/common-fields';
@@ -24,17 +26,28 @@ export function TemperatureForm({ entry, form }: EntryFormProps<TemperatureReadi
     TEMPERATURE_SCALES[units.temperatureUnit],
     (quantity) => form.addChanges({ temperatureCelsius: quantity }),
   );
-  // 98.6 typed while the unit is °C is a mistake in the unit, not a fever.
-  const isPlausible = entry.temperatureCelsius <= TEMPERATURE_RANGE_CELSIUS.maximum;
+  const isInRange =
+    entry.temperatureCelsius >= TEMPERATURE_RANGE_CELSIUS.minimum &&
+    entry.temperatureCelsius <= TEMPERATURE_RANGE_CELSIUS.maximum;
+
+  /** 100.4 typed while the unit was °C was meant in °F, so it is reinterpreted, not converted. */
+  function reinterpretReading(): void {
+    const figure = parseNumberInput(temperatureText.value);
+    if (!isInRange && figure !== null) {
+      const newUnit = units.temperatureUnit === 'celsius' ? 'fahrenheit' : 'celsius';
+      form.addChanges({ temperatureCelsius: convertToCelsius(figure, newUnit) });
+    }
+  }
+
   return (
     <>
       <NumberCardRow error={form.getError('temperatureCelsius')}>
         <NumberCard label="Reading" tone="temperature" {...temperatureText} />
       </NumberCardRow>
-      {child && isPlausible && isYoungInfantFever(entry, child, timeZone) && <FeverNotice />}
+      {child && isInRange && isYoungInfantFever(entry, child, timeZone) && <FeverNotice />}
       <RowGroup>
         <StartField entry={entry} form={form} />
-        <UnitRow preference="temperatureUnit" />
+        <UnitRow preference="temperatureUnit" onChanged={reinterpretReading} />
         <NoteField form={form} />
       </RowGroup>
     </>

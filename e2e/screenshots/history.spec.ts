@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import { createNewbornData } from '@test/newborn-data';
+import {
+  createGrowthMeasurement,
+  createMedicineDose,
+  createSleep,
+  createTemperatureReading,
+} from '@test/factories';
+import { parseInstant } from '@test/instants';
+
+import { openApp, pressControl } from '../support/app';
+import { captureScreen } from '../support/screenshots';
+import { test } from '../support/test';
+
+async function pickJumpDate(page: Page, date: string): Promise<void> {
+  await pressControl(page, 'Jump to a date');
+  await page.getByLabel('Date picker').fill(date);
+}
+
+test('a month of entries', async ({ page }) => {
+  await openApp(page, { scenario: 'newborn', path: '/history' });
+  await captureScreen(page, 'history');
+  await pressControl(page, 'Diaper', 'radio');
+  await captureScreen(page, 'history-filtered');
+  await pressControl(page, 'All', 'radio');
+
+  await pickJumpDate(page, '2027-01-02');
+  await captureScreen(page, 'history-jump-dialog');
+  await pressControl(page, 'Show this day');
+  await captureScreen(page, 'history-jumped');
+  await pickJumpDate(page, '2026-06-01');
+  await pressControl(page, 'Show this day');
+  await captureScreen(page, 'history-before-first-day');
+});
+
+test('notes and a day with only the end of a sleep', async ({ page }) => {
+  const startAt = parseInstant('2027-01-10T09:15');
+  const entries = [
+    createSleep({
+      startAt: parseInstant('2027-01-10T22:30'),
+      endAt: parseInstant('2027-01-11T06:15'),
+    }),
+    createGrowthMeasurement({ startAt, lengthCm: 51, headCircumferenceCm: 35.5 }),
+    createMedicineDose({ startAt }),
+    createTemperatureReading({ startAt, note: 'Under the arm, just after waking from a long nap' }),
+  ];
+  await openApp(page, { data: createNewbornData(entries), path: '/history' });
+  await captureScreen(page, 'history-continued-sleep');
+});
+
+test('twins', async ({ page }) => {
+  await openApp(page, { scenario: 'twins', path: '/history' });
+  await captureScreen(page, 'history-twins');
+});
+
+test('labor', async ({ page }) => {
+  await openApp(page, { scenario: 'labor', path: '/history' });
+  await captureScreen(page, 'history-labor');
+});
+
+test('no entries', async ({ page }) => {
+  await openApp(page, { scenario: 'newborn-empty', path: '/history' });
+  await captureScreen(page, 'history-empty');
+  await pressControl(page, 'Sleep', 'radio');
+  await captureScreen(page, 'history-empty-filter');
+});
