@@ -7,6 +7,7 @@ import { useFormatter } from '@/components/environment';
 import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { MAXIMUM_MEDICINE_REMINDER_COUNT } from '@/domain/surfaces/medicine-reminder';
+import { useChildren } from '@/state/app-state-hooks';
 
 import { getDisplayInstant } from './reminder-time';
 import { useMedicineReminders } from './use-medicine-reminders';
@@ -29,6 +30,7 @@ export function MedicineReminderSection({
 }: MedicineReminderSectionProps): ReactElement {
   const { formatTime, timeZone } = useFormatter();
   const reminders = useMedicineReminders();
+  const hasSiblings = useChildren().length > 1;
   const isAtLimit = reminders.length >= MAXIMUM_MEDICINE_REMINDER_COUNT;
   return (
     <RowGroup
@@ -52,7 +54,7 @@ export function MedicineReminderSection({
           />
         ))}
       <PressableRow
-        label="Add a daily reminder"
+        label={hasSiblings ? `Add a daily reminder for ${childName}` : 'Add a daily reminder'}
         description={
           isAtLimit
             ? `You have all ${MAXIMUM_MEDICINE_REMINDER_COUNT}. Remove one first.`

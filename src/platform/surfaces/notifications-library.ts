@@ -1,11 +1,8 @@
 import type * as ExpoNotifications from 'expo-notifications';
 
 /** The part of expo-notifications that the adapters use. It includes no push function. */
-export type NotificationsLibrary = Pick<
+export interface NotificationsLibrary extends Pick<
   typeof ExpoNotifications,
-  | 'AndroidImportance'
-  | 'AndroidNotificationVisibility'
-  | 'SchedulableTriggerInputTypes'
   | 'addNotificationResponseReceivedListener'
   | 'cancelScheduledNotificationAsync'
   | 'clearLastNotificationResponse'
@@ -18,7 +15,10 @@ export type NotificationsLibrary = Pick<
   | 'scheduleNotificationAsync'
   | 'setNotificationChannelAsync'
   | 'setNotificationHandler'
->;
+> {
+  AndroidImportance: Pick<typeof ExpoNotifications.AndroidImportance, 'LOW' | 'HIGH'>;
+  SchedulableTriggerInputTypes: Pick<typeof ExpoNotifications.SchedulableTriggerInputTypes, 'DATE'>;
+}
 
 export const TIMER_CHANNEL_ID = 'timers';
 export const REMINDER_CHANNEL_ID = 'reminders';
@@ -28,7 +28,6 @@ export async function createChannels(library: NotificationsLibrary): Promise<voi
   await library.setNotificationChannelAsync(TIMER_CHANNEL_ID, {
     name: 'Running timers',
     importance: library.AndroidImportance.LOW,
-    lockscreenVisibility: library.AndroidNotificationVisibility.PUBLIC,
     showBadge: false,
   });
   await library.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
