@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { createTaskQueue } from '@/database/task-queue';
 import type { Services } from '@/services/services';
 
 export interface CommandContext extends Pick<Services, 'clock' | 'localization' | 'createId'> {
@@ -13,11 +14,6 @@ export type CommandRunner = <Result>(command: Command<Result>) => Promise<Result
  * are still current when it writes. A command calls other commands directly, not through the runner.
  */
 export function createCommandRunner(context: CommandContext): CommandRunner {
-  let queueTail: Promise<unknown> = Promise.resolve();
-  return function runCommand(command) {
-    const result = queueTail.then(() => command(context));
-    // The caller receives a rejection through `result`; the queue only waits for settlement.
-    queueTail = Promise.allSettled([result]);
-    return result;
-  };
+  const enqueueTask = createTaskQueue();
+  return (command) => enqueueTask(() => command(context));
 }

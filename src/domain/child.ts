@@ -5,6 +5,8 @@ export interface Child extends StoredRecord {
   name: string | null;
   birthDate: IsoDate;
   createdAt: number;
+  /** The ids that this child had on other phones, before a backup merge joined the records. */
+  mergedIds?: string[];
 }
 
 /** Returns `child.name`. Unnamed children are "Baby", numbered when the family has several. */

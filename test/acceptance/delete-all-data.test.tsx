@@ -43,10 +43,10 @@ describe('acceptance check 12: delete all data', () => {
 
     await pressControl('I’m pregnant');
     await pickDateTime('Due date', '2027-03-22');
-    await pressControl('Continue');
+    await pressControl('Save');
     await pressControl('History', 'tab');
 
-    expect(await screen.findByText('No entries yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
     expect(await app.readEntries()).toEqual([]);
   });
 
