@@ -4,7 +4,13 @@ import { type ImportPlan, planImport } from '@/commands/import/plan-import';
 import { writeImport } from '@/commands/import/write-import';
 import { getLocalDate } from '@/domain/calendar';
 import { sortChildren } from '@/domain/child';
-import type { FileAnswers, ParsedImport, ReadOutcome } from '@/file-formats/import/import-result';
+import type { EntryDraft } from '@/domain/entry';
+import type {
+  FileAnswers,
+  ParsedImport,
+  ReadOutcome,
+  SkipReason,
+} from '@/file-formats/import/import-result';
 import { openImport } from '@/file-formats/import/open-import';
 import { readImport } from '@/file-formats/import/read-import';
 import type { PickedFile } from '@/services/files';
@@ -41,6 +47,17 @@ export async function parseFiles(
     throw new Error(`options.answers must answer ${JSON.stringify(outcome.questions)}`);
   }
   return outcome.parsedImport;
+}
+
+export async function parseDrafts(
+  contents: FileContents,
+  options?: ReadFilesOptions,
+): Promise<EntryDraft[]> {
+  return (await parseFiles(contents, options)).records.map(({ draft }) => draft);
+}
+
+export async function parseSkipReasons(contents: FileContents): Promise<SkipReason[]> {
+  return (await parseFiles(contents)).skippedRows.map(({ reason }) => reason);
 }
 
 /** `choice` applies to each child that the files do not settle. By default that is a new child. */

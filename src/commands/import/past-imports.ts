@@ -4,7 +4,7 @@ import type { ImportSource } from '@/file-formats/import/import-result';
 
 import { visitEntryPages } from '../visit-entry-pages';
 import { getImportSource } from './import-ids';
-import type { StartRange } from './plan-import';
+import type { StartRange } from './start-range';
 
 export interface PastImport {
   importId: string;

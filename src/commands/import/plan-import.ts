@@ -14,12 +14,7 @@ import { groupRecords } from './group-records';
 import { deriveImportId } from './import-ids';
 import type { ProgressListener } from './run-batches';
 import { type NewEntry, selectNewEntries } from './select-new-entries';
-
-/** The starts of the earliest and the latest of several entries. */
-export interface StartRange {
-  firstAt: number;
-  lastAt: number;
-}
+import { getStartRange, type StartRange } from './start-range';
 
 /** What an import will write, and everything that its preview shows. */
 export interface ImportPlan {
@@ -56,17 +51,6 @@ function splitOffFutureRecords(records: readonly ImportRecord[], now: number) {
     }
   }
   return { pastRecords, futureRows };
-}
-
-function getStartRange(records: readonly ImportRecord[]): StartRange | null {
-  if (records.length === 0) {
-    return null;
-  }
-  const startTimes = records.map(({ draft }) => draft.startAt);
-  return {
-    firstAt: startTimes.reduce((earliest, startAt) => Math.min(earliest, startAt)),
-    lastAt: startTimes.reduce((latest, startAt) => Math.max(latest, startAt)),
-  };
 }
 
 function summarizeChildren(
@@ -110,7 +94,7 @@ export async function planImport(
     newEntries,
     duplicateCount: pastRecords.length - newEntries.length - deletedCount,
     deletedCount,
-    startRange: getStartRange(pastRecords),
+    startRange: pastRecords.length === 0 ? null : getStartRange(pastRecords),
     skippedRows: [...parsedImport.skippedRows, ...futureRows],
     notices,
     ignoredFileNames,

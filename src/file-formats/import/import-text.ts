@@ -10,7 +10,7 @@ export const IMPORT_SOURCE_LABELS: Record<ImportSource, string> = {
   newborn: 'Newborn',
 };
 
-const MEASURE_LABELS: Record<Measure, string> = {
+export const MEASURE_LABELS: Record<Measure, string> = {
   volume: 'amounts',
   weight: 'weights',
   length: 'lengths',

@@ -108,7 +108,10 @@ export async function readImport(
         parsedImport.skippedRows.push({ fileName, rowNumber, reason, detail });
       } else {
         const { child, drafts, entryId, noticeCodes } = result;
-        childrenByKey.set(child.key, mergeChildDetails(child, childrenByKey.get(child.key)));
+        childrenByKey.set(
+          child.key,
+          mergeChildDetails(childrenByKey.get(child.key) ?? child, child),
+        );
         parsedImport.records.push(
           ...drafts.map((draft) => ({ fileName, rowNumber, draft, entryId })),
         );

@@ -32,7 +32,7 @@ export const MEASURE_RULES: Record<Measure, MeasureRule> = {
   temperature: { dimension: 'temperature', validRange: TEMPERATURE_RANGE_CELSIUS },
 };
 
-const EXAMPLE_COUNT = 3;
+const EXAMPLE_COUNT = 2;
 
 /** Returns the units in which the most of `values` are valid. */
 function findPlausibleUnits(values: readonly number[], measure: Measure): Unit[] {

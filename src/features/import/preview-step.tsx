@@ -1,0 +1,156 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ImportPlan } from '@/commands/import/plan-import';
+import { Button } from '@/components/button';
+import { useFormatter } from '@/components/environment';
+import { Row } from '@/components/row';
+import { RowGroup } from '@/components/row-group';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { getChildDisplayName } from '@/domain/child';
+import { useChildren } from '@/state/app-state-hooks';
+
+import { formatEntryCount, NOTICE_TEXTS, SKIP_REASON_TEXTS } from './import-screen-text';
+import { PreviewSummary } from './preview-summary';
+import { RowListDisclosure } from './row-list-disclosure';
+import { groupItems } from './row-list-text';
+
+function CountRow({
+  count,
+  ...props
+}: {
+  label: string;
+  description?: string;
+  count: number;
+}): ReactElement {
+  return (
+    <Row {...props}>
+      <Text variant="bodyBold">{count.toLocaleString()}</Text>
+    </Row>
+  );
+}
+
+function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
+  const { formatDate } = useFormatter();
+  const storedChildren = useChildren();
+  const targets = plan.children.filter(({ newEntryCount }) => newEntryCount > 0);
+  const allChildren = [
+    ...storedChildren,
+    ...targets.filter(({ isNew }) => isNew).map(({ child }) => child),
+  ];
+  const parentEntryCount = plan.newEntries.filter(({ draft }) => draft.childId === null).length;
+  if (plan.newEntries.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title="Added for">
+      {targets.map(({ child, isNew, newEntryCount }) => (
+        <CountRow
+          key={child.id}
+          label={getChildDisplayName(child, allChildren)}
+          description={`${isNew ? 'New child, born' : 'Born'} ${formatDate(child.birthDate, 'shortWithYear')}`}
+          count={newEntryCount}
+        />
+      ))}
+      {parentEntryCount > 0 && (
+        <CountRow label="You" description="Pumping and contractions" count={parentEntryCount} />
+      )}
+    </RowGroup>
+  );
+}
+
+function DuplicateRows({
+  plan: { duplicateCount, deletedCount },
+}: {
+  plan: ImportPlan;
+}): ReactElement | null {
+  if (duplicateCount + deletedCount === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title="Not added twice">
+      {duplicateCount > 0 && (
+        <CountRow
+          label="Already here"
+          description="On this phone or in another file."
+          count={duplicateCount}
+        />
+      )}
+      {deletedCount > 0 && (
+        <CountRow
+          label="Deleted earlier"
+          description="What you deleted stays deleted."
+          count={deletedCount}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function SkippedRows({
+  plan: { skippedRows, rowCount, ignoredFileNames },
+}: {
+  plan: ImportPlan;
+}): ReactElement | null {
+  if (skippedRows.length + ignoredFileNames.length === 0) {
+    return null;
+  }
+  const groups = [...groupItems(skippedRows, ({ reason }) => reason)].sort(
+    ([, first], [, second]) => second.length - first.length,
+  );
+  return (
+    <RowGroup
+      title={`Skipped: ${skippedRows.length.toLocaleString()} of ${rowCount.toLocaleString()} rows`}
+    >
+      {groups.map(([reason, rows]) => (
+        <RowListDisclosure key={reason} {...SKIP_REASON_TEXTS[reason]} rows={rows} />
+      ))}
+      {ignoredFileNames.length > 0 && (
+        <Row label="Files with nothing to import" description={ignoredFileNames.join(', ')} />
+      )}
+    </RowGroup>
+  );
+}
+
+function NoticeRows({ plan: { notices, newEntries } }: { plan: ImportPlan }): ReactElement | null {
+  if (notices.length === 0 || newEntries.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title="Good to know">
+      {[...groupItems(notices, ({ code }) => code)].map(([code, rows]) => (
+        <RowListDisclosure key={code} {...NOTICE_TEXTS[code]} rows={rows} />
+      ))}
+    </RowGroup>
+  );
+}
+
+interface PreviewStepProps {
+  header: ReactNode;
+  plan: ImportPlan;
+  onImport: () => void;
+  onChooseFiles: () => void;
+}
+
+export function PreviewStep({
+  header,
+  plan,
+  onImport,
+  onChooseFiles,
+}: PreviewStepProps): ReactElement {
+  const footer =
+    plan.newEntries.length === 0 ? (
+      <Button label="Choose other files" onPress={onChooseFiles} />
+    ) : (
+      <Button label={`Import ${formatEntryCount(plan.newEntries.length)}`} onPress={onImport} />
+    );
+  return (
+    <Screen header={header} footer={footer}>
+      <PreviewSummary plan={plan} />
+      <OwnerRows plan={plan} />
+      <DuplicateRows plan={plan} />
+      <SkippedRows plan={plan} />
+      <NoticeRows plan={plan} />
+    </Screen>
+  );
+}
