@@ -4,13 +4,18 @@ import { deriveSession } from '@/domain/labor/session-rules';
 import { PROFILE_ID } from '@/domain/profile';
 import type { Database } from '@/database/database';
 
-import { createProfile, createSession } from './factories';
+import { createContraction, createProfile, createSession } from './factories';
 import { parseInstant } from './instants';
 
 /** 39 weeks, 3 days on the date of `LABOR_NOW`. */
 export const TERM_DUE_DATE = '2027-01-15';
 /** One hour after the start of the default contraction series. */
 export const LABOR_NOW = parseInstant('2027-01-11T04:00');
+
+/** Returns a contraction that has been open for `elapsedMs` at `LABOR_NOW`. */
+export function createOpenContraction(elapsedMs: number): Contraction {
+  return createContraction({ startAt: LABOR_NOW - elapsedMs, endAt: null });
+}
 
 /** Returns test options for a full-term pregnancy without a session. */
 export function createPregnancyData() {

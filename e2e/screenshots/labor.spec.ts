@@ -5,8 +5,12 @@ import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/duration';
 import type { Contraction } from '@/domain/entry';
 import type { Profile } from '@/domain/profile';
 import { createContractions } from '@test/contraction-series';
-import { createContraction } from '@test/factories';
-import { createLaborData, createPregnancyData, LABOR_NOW } from '@test/labor-data';
+import {
+  createLaborData,
+  createOpenContraction,
+  createPregnancyData,
+  LABOR_NOW,
+} from '@test/labor-data';
 
 import {
   advanceTime,
@@ -37,10 +41,6 @@ async function openLabor(page: Page, contractions: Contraction[], options: Labor
   const data = createLaborData(contractions, options.session);
   const profile = { ...data.profile, ...options.profile };
   await openApp(page, { data: { ...data, profile }, now: options.now ?? LABOR_NOW });
-}
-
-function createOpenContraction(elapsedMs: number): Contraction {
-  return createContraction({ startAt: LABOR_NOW - elapsedMs, endAt: null });
 }
 
 test('timer before and after the first taps', async ({ page }) => {

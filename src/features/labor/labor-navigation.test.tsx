@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { MS_PER_HOUR } from '@/domain/duration';
 import { createContractions } from '@test/contraction-series';
-import { createChild, createProfile } from '@test/factories';
+import { CHILD_ID, createChild, createProfile } from '@test/factories';
 import { createLaborData, createPregnancyData, LABOR_NOW, readLaborState } from '@test/labor-data';
 import { renderApp } from '@test/render-app';
 import { enterText, pressControl } from '@test/user-actions';
@@ -39,6 +39,26 @@ describe('launching', () => {
 
     expect(screen.getByRole('heading', { name: 'Number to call' })).toBeOnTheScreen();
     expect(screen.queryByText('Started', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('does not override a widget link to an older child', async () => {
+    await renderApp({
+      ...activeData,
+      children: [createChild()],
+      configureServices: ({ linkSource }) =>
+        linkSource.emitLink(`newborn://child?childId=${CHILD_ID}`),
+    });
+
+    expect(getButton(/Wet/)).toBeOnTheScreen();
+  });
+
+  it('opens one timer for a link to the session', async () => {
+    await renderApp({
+      ...activeData,
+      configureServices: ({ linkSource }) => linkSource.emitLink('newborn://labor'),
+    });
+
+    expect(screen.getAllByText('Started', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('shows the pregnancy Home after a first tap pair of 3 s', async () => {

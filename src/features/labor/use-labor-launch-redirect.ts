@@ -1,20 +1,23 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 
 import { isSessionEmpty } from '@/domain/labor/session-rules';
 import { useRuntime } from '@/state/app-context';
 
 /**
  * Opens the timer or the Hospital screen above Home when the app launches during a session. It runs
- * once, on mount, and does nothing when a link has chosen another screen.
+ * once, and does nothing when a link has chosen another screen or a child's Home.
  */
 export function useLaborLaunchRedirect(): void {
   const { store } = useRuntime();
   const pathname = usePathname();
+  // False in the first commit, whose effects open the link that launched the app.
+  const isLaunchSettled = useDeferredValue(true, false);
 
   const openSessionScreen = useEffectEvent(() => {
-    const { currentSession, contractions, profile } = store.getState();
-    if (pathname !== '/' || !currentSession || profile?.stage === 'newborn') {
+    const { currentSession, contractions, profile, selectedChildId } = store.getState();
+    const hasLinkNavigated = pathname !== '/' || selectedChildId !== profile?.selectedChildId;
+    if (hasLinkNavigated || !currentSession || profile.stage === 'newborn') {
       return;
     }
     if (!isSessionEmpty(currentSession, contractions)) {
@@ -22,5 +25,9 @@ export function useLaborLaunchRedirect(): void {
     }
   });
 
-  useEffect(() => openSessionScreen(), []);
+  useEffect(() => {
+    if (isLaunchSettled) {
+      openSessionScreen();
+    }
+  }, [isLaunchSettled]);
 }

@@ -1,9 +1,11 @@
-import { Canvas, Circle, Group, LinearGradient, Path, vec } from '@shopify/react-native-skia';
+import { Canvas, Group, LinearGradient, Path, vec } from '@shopify/react-native-skia';
 import { arc } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { DARK_RING_COLORS, LIGHT_RING_COLORS } from '@/theme/ring-colors';
+import { RADIUS } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { useLapProgress } from './use-lap-progress';
@@ -38,24 +40,35 @@ export const ContractionRing = memo(function ContractionRing({
   const radius = center - STROKE_WIDTH / 2;
   const lapPath = getLapPath(radius);
 
+  // The track and the disc are views, so that they appear before the canvas has its first frame.
   return (
-    <Canvas style={{ width: size, height: size }}>
-      <Group transform={[{ translateX: center }, { translateY: center }]}>
-        <Circle
-          r={center - STROKE_WIDTH - DISC_GAP}
-          color={colors.contractionSurface}
-          opacity={startAt === null ? 0 : 0.6}
-        />
-        <Path path={lapPath} color={colors.surfaceMuted} {...LAP_STROKE} />
-        <Path path={lapPath} end={firstLapEnd} {...LAP_STROKE}>
-          <LinearGradient
-            start={vec(radius / 2, -radius)}
-            end={vec(-radius / 2, radius)}
-            colors={ringColors.firstLap}
-          />
-        </Path>
-        <Path path={lapPath} end={secondLapEnd} color={ringColors.secondLap} {...LAP_STROKE} />
-      </Group>
-    </Canvas>
+    <View style={{ width: size, height: size }}>
+      <View style={[styles.track, { borderColor: colors.surfaceMuted }]} />
+      {startAt !== null && (
+        <View style={[styles.disc, { backgroundColor: colors.contractionSurface }]} />
+      )}
+      <Canvas style={{ width: size, height: size }}>
+        <Group transform={[{ translateX: center }, { translateY: center }]}>
+          <Path path={lapPath} end={firstLapEnd} {...LAP_STROKE}>
+            <LinearGradient
+              start={vec(radius / 2, -radius)}
+              end={vec(-radius / 2, radius)}
+              colors={ringColors.firstLap}
+            />
+          </Path>
+          <Path path={lapPath} end={secondLapEnd} color={ringColors.secondLap} {...LAP_STROKE} />
+        </Group>
+      </Canvas>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  track: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, borderWidth: STROKE_WIDTH },
+  disc: {
+    position: 'absolute',
+    inset: STROKE_WIDTH + DISC_GAP,
+    borderRadius: RADIUS.pill,
+    opacity: 0.6,
+  },
 });

@@ -18,6 +18,8 @@ import { usePerformAction } from '@/components/use-perform-action';
 import { findOpenContraction, isOverdue } from '@/domain/labor/contractions';
 import { useRunCommand } from '@/state/app-context';
 import { useAppState } from '@/state/app-state-hooks';
+import { SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
 
 import { HomeRedirect } from '../home-redirect';
 import { ContractionButton } from './contraction-button';
@@ -39,6 +41,7 @@ function KeepAwake(): null {
 
 function ContractionTimer(): ReactElement {
   const { clock } = useEnvironment();
+  const { hasLargeText } = useTheme();
   const isFocused = useIsFocused();
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
@@ -110,10 +113,10 @@ function ContractionTimer(): ReactElement {
     <ScreenHeader leading={<BackButton />}>
       <Button
         label="When to call"
-        glyph={IconPhone}
+        glyph={hasLargeText ? undefined : IconPhone}
         variant="neutral"
         size="compact"
-        style={styles.callButton}
+        style={hasLargeText && styles.largeCallButton}
         onPress={() => router.push('/when-to-call')}
       />
       <IconButton label="Timer options" glyph={IconDots} onPress={() => setMenuStep('options')} />
@@ -146,5 +149,5 @@ export function TimerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  callButton: { flexShrink: 1 },
+  largeCallButton: { flexShrink: 1, paddingHorizontal: SPACING.sm },
 });
