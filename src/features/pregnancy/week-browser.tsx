@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { FIRST_PREGNANCY_WEEK, LAST_PREGNANCY_WEEK } from '@/domain/pregnancy';
-import { SPACING } from '@/theme/spacing';
+import { SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 
 import { getWeekContent } from './week-content';
 import { WeekRing } from './week-ring';
@@ -20,15 +20,14 @@ interface WeekBrowserProps {
 
 /** The week ring between its two arrows. It grows into the height that the screen leaves free. */
 export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps): ReactElement {
-  const windowHeight = useWindowDimensions().height;
-  const [ringArea, setRingArea] = useState({
-    width: MINIMUM_RING_SIZE,
-    height: MINIMUM_RING_SIZE,
-    windowHeight,
-  });
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const [measurement, setMeasurement] = useState({ height: MINIMUM_RING_SIZE, windowHeight });
+  const maximumRingSize = windowWidth - 2 * (SCREEN_MARGIN + TOUCH_TARGET_SIZE + SPACING.sm);
   // Other weeks have longer or shorter text. A fixed height keeps the arrows under the thumb.
-  const isHeightFixed = !isCurrentWeek && ringArea.windowHeight === windowHeight;
-  const heightStyle = isHeightFixed ? { height: ringArea.height } : styles.flexibleHeight;
+  const isHeightFixed = !isCurrentWeek && measurement.windowHeight === windowHeight;
+  const heightStyle = isHeightFixed
+    ? { height: measurement.height }
+    : { flexGrow: 1, minHeight: MINIMUM_RING_SIZE, maxHeight: maximumRingSize + SPACING.xxl };
   return (
     <View style={[styles.browser, heightStyle]}>
       <IconButton
@@ -40,7 +39,9 @@ export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps)
       />
       <View
         style={styles.ringArea}
-        onLayout={(event) => setRingArea({ ...event.nativeEvent.layout, windowHeight })}
+        onLayout={(event) =>
+          setMeasurement({ height: event.nativeEvent.layout.height, windowHeight })
+        }
       >
         <View
           accessible
@@ -48,7 +49,7 @@ export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps)
           aria-label={`Drawing of ${getWeekContent(week).sizeComparison}`}
           style={styles.ring}
         >
-          <WeekRing week={week} size={Math.min(ringArea.width, ringArea.height)} />
+          <WeekRing week={week} size={Math.min(maximumRingSize, measurement.height)} />
         </View>
       </View>
       <IconButton
@@ -64,7 +65,6 @@ export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps)
 
 const styles = StyleSheet.create({
   browser: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  flexibleHeight: { flexGrow: 1, minHeight: MINIMUM_RING_SIZE },
   ringArea: { flex: 1, alignSelf: 'stretch' },
   // Absolute, so that the ring's size does not feed back into the area that it is measured from.
   ring: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
