@@ -38,6 +38,12 @@ function toSqlValue(value: unknown): string | number | undefined {
   return typeof value === 'string' || typeof value === 'number' ? value : undefined;
 }
 
+/** Returns null unless `operand` is an array whose every item has a SQL equivalent. */
+function toSqlValues(operand: unknown): SqlValue[] | null {
+  const values = Array.isArray(operand) ? operand.map(toSqlValue) : null;
+  return values?.every((value) => value !== undefined) ? values : null;
+}
+
 function joinStatements(statements: readonly SqlStatement[], separator: string): SqlStatement {
   return {
     sql: statements.map(({ sql }) => sql).join(separator),
@@ -61,11 +67,11 @@ function combineConditions(
 
 function translateComparison(field: string, operator: string, operand: unknown) {
   const column = quoteIdentifier(field);
-  if (operator === '$in' && Array.isArray(operand)) {
-    const parameters = operand.map(toSqlValue);
-    return parameters.every((parameter) => parameter !== undefined)
-      ? { sql: `${column} IN (${parameters.map(() => '?').join(', ')})`, parameters }
-      : null;
+  if (operator === '$in') {
+    const parameters = toSqlValues(operand);
+    return (
+      parameters && { sql: `${column} IN (${parameters.map(() => '?').join(', ')})`, parameters }
+    );
   }
   const sqlOperator = COMPARISON_OPERATORS.get(operator);
   const parameter = toSqlValue(operand);
@@ -93,21 +99,28 @@ function translateSelector(table: Table, selector: object): SqlStatement | null 
 }
 
 /**
- * Returns one disjoint selector per combination of the `$in` values on `query.index`. Each matches
- * a contiguous, sorted range of that index, so SQLite merges them and stops at the limit instead
- * of sorting every match.
+ * Returns one disjoint condition per combination of the `$in` values on `query.index`, or null when
+ * the selector has no SQL equivalent. Each matches a contiguous, sorted range of that index, so
+ * SQLite merges them and stops at the limit instead of sorting every match.
  */
-function splitSelector({ selector, index = [] }: StorageQuery): object[] {
-  let branches = [selector];
-  for (const field of index) {
-    const { $in: values, ...otherOperators } = (selector as Record<string, Selector>)[field] ?? {};
-    if (Array.isArray(values) && values.length > 0 && !('$eq' in otherOperators)) {
-      branches = [...new Set(values)].flatMap((value) =>
-        branches.map((branch) => ({ ...branch, [field]: { ...otherOperators, $eq: value } })),
+function translateBranches(table: Table, query: StorageQuery): SqlStatement[] | null {
+  const sharedSelector = { ...query.selector } as Record<string, Selector>;
+  let prefixes: SqlStatement[] = [{ sql: '', parameters: [] }];
+  for (const field of query.index ?? []) {
+    const { $in: operand, ...otherOperators } = sharedSelector[field] ?? {};
+    const values = [...new Set(toSqlValues(operand))];
+    if (values.length > 0 && values.length * prefixes.length <= MAXIMUM_BRANCH_COUNT) {
+      sharedSelector[field] = otherOperators;
+      prefixes = prefixes.flatMap(({ sql, parameters }) =>
+        values.map((value) => ({
+          sql: `${sql}${quoteIdentifier(field)} = ? AND `,
+          parameters: [...parameters, value],
+        })),
       );
     }
   }
-  return branches.length <= MAXIMUM_BRANCH_COUNT ? branches : [selector];
+  const sharedCondition = translateSelector(table, sharedSelector);
+  return sharedCondition && prefixes.map((prefix) => joinStatements([prefix, sharedCondition], ''));
 }
 
 function buildSource(table: Table, { index }: StorageQuery): string {
@@ -119,11 +132,8 @@ function buildSource(table: Table, { index }: StorageQuery): string {
 /** Returns null when the selector or the sort of `query` cannot be executed in SQL. */
 export function buildSelectStatement(table: Table, query: StorageQuery): SqlStatement | null {
   const sortTerms = query.sort.flatMap((term) => Object.entries(term));
-  const conditions = splitSelector(query).map((branch) => translateSelector(table, branch));
-  if (
-    !sortTerms.every(([field]) => table.indexedFields.has(field)) ||
-    !conditions.every((condition) => condition !== null)
-  ) {
+  const conditions = translateBranches(table, query);
+  if (!conditions || !sortTerms.every(([field]) => table.indexedFields.has(field))) {
     return null;
   }
   // A compound SELECT can only be ordered by its result columns.

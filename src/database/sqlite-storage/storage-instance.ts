@@ -106,7 +106,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     });
   }
 
-  async findDocumentsById(ids: string[], withDeleted: boolean) {
+  async findDocumentsById(
+    ids: string[],
+    withDeleted: boolean,
+  ): Promise<RxDocumentData<Document>[]> {
     const documents = await this.readDocuments(this.buildSelectByIds(ids));
     return withDeleted ? documents : documents.filter((document) => !document._deleted);
   }
@@ -126,7 +129,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     return { count: applySkipAndLimitToCount(row?.count ?? 0, query), mode: 'fast' };
   }
 
-  async getChangedDocumentsSince(limit: number, checkpoint?: Checkpoint) {
+  async getChangedDocumentsSince(
+    limit: number,
+    checkpoint?: Checkpoint,
+  ): Promise<{ documents: RxDocumentData<Document>[]; checkpoint: Checkpoint }> {
     const query = getChangedDocumentsSinceQuery<Document, Checkpoint>(this, limit, checkpoint);
     const documents = await this.findDocuments(query);
     const lastDocument = documents.at(-1);
