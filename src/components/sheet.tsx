@@ -44,6 +44,7 @@ export function Sheet({
   // UIKit adds the bottom inset to a sheet's height by itself.
   const bottomPadding = Platform.OS === 'ios' || keyboardHeight > 0 ? 0 : insets.bottom;
   const reservedBottomHeight = Math.max(keyboardHeight, insets.bottom - bottomPadding);
+  const isTitleLong = title.length > (headerAction ? 8 : 12);
   const sheetStyle = {
     backgroundColor: colors.background,
     borderColor: colors.border,
@@ -56,7 +57,7 @@ export function Sheet({
         <View style={[styles.grabber, { backgroundColor: colors.border }]} />
         {glyph && <IconBadge glyph={glyph} tone={tone} size={48} />}
         <View style={styles.titles}>
-          <Text role="heading" variant={title.length > 12 ? 'heading' : 'title'} maximumScale={1.2}>
+          <Text role="heading" variant={isTitleLong ? 'heading' : 'title'} maximumScale={1.2}>
             {title}
           </Text>
           {subtitle !== undefined && (
