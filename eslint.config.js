@@ -80,6 +80,7 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/named': 'off',
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

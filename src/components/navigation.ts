@@ -11,12 +11,9 @@ export function closeScreen(): void {
 
 /** Closes every screen and sheet above the tabs and selects Home. */
 export function returnToHome(): void {
-  // The tab navigator ignores `dismissTo`, so it only works with a screen above the tabs.
   if (router.canDismiss()) {
-    router.dismissTo('/');
-    // `dismissTo` does not change the tab when the tabs are already in front.
-    router.navigate('/');
-  } else {
-    router.navigate('/');
+    router.dismissAll();
   }
+  // After a restore or import from Welcome, the first screen is not the tabs and must be replaced.
+  router.replace('/');
 }

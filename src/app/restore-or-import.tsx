@@ -1,0 +1,1 @@
+export { RestoreOrImportScreen as default } from '@/features/backup/restore-or-import-screen';

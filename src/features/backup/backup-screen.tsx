@@ -1,0 +1,69 @@
+import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import { type ReactElement, useState } from 'react';
+
+import { createBackupFile } from '@/commands/backup/create-backup';
+import { updateProfile } from '@/commands/update-profile';
+import { Button } from '@/components/button';
+import { useNowEachMinute } from '@/components/clock-hooks';
+import type { Confirmation } from '@/components/confirmation-context';
+import { useFormatter } from '@/components/environment';
+import { ProgressBar } from '@/components/progress-bar';
+import { Row } from '@/components/row';
+import { RowGroup } from '@/components/row-group';
+import { BackButton, ScreenHeader } from '@/components/screen-header';
+import { StatusScreen } from '@/components/status-screen';
+import { Text } from '@/components/text';
+import { usePerformAction } from '@/components/use-perform-action';
+import { useRunCommand, useServices } from '@/state/app-context';
+import { useProfile } from '@/state/app-state-hooks';
+
+export function BackupScreen(): ReactElement {
+  const { clock, fileSharer } = useServices();
+  const runCommand = useRunCommand();
+  const performAction = usePerformAction();
+  const { formatDateTime } = useFormatter();
+  const now = useNowEachMinute();
+  const { lastBackupAt } = useProfile();
+  const [progress, setProgress] = useState<number | null>(null);
+
+  async function shareBackup(): Promise<Confirmation | void> {
+    const changes = { lastBackupAt: clock.getNow() };
+    setProgress(0);
+    const file = await runCommand((context) => createBackupFile(context, setProgress)).finally(() =>
+      setProgress(null),
+    );
+    if ((await fileSharer.shareFiles([file])) === 'shared') {
+      await runCommand((context) => updateProfile(context, changes));
+      return { message: 'Backup shared' };
+    }
+  }
+
+  const footer = (
+    <>
+      <RowGroup>
+        <Row label="Last backup">
+          <Text variant="bodyBold">
+            {lastBackupAt === null ? 'Never' : formatDateTime(lastBackupAt, now)}
+          </Text>
+        </Row>
+      </RowGroup>
+      <Button
+        label="Save or send a backup"
+        glyph={IconShare2}
+        isBusy={progress !== null}
+        onPress={() => performAction(shareBackup, 'Couldn’t make the backup')}
+      />
+    </>
+  );
+  return (
+    <StatusScreen
+      header={<ScreenHeader title="Back up" leading={<BackButton />} />}
+      footer={footer}
+      sceneVariant="night"
+      title="Everything in one file"
+      message="A new phone needs this file to get your entries, so keep it somewhere other than this phone. Your partner can open it too, to combine what you both logged. Anyone with the file can read it."
+    >
+      {progress !== null && <ProgressBar label="Preparing your backup" fraction={progress} />}
+    </StatusScreen>
+  );
+}

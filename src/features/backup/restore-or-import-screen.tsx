@@ -1,0 +1,37 @@
+import IconFileImport from '@tabler/icons-react-native/IconFileImport';
+import IconRestore from '@tabler/icons-react-native/IconRestore';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PressableRow } from '@/components/row';
+import { RowGroup } from '@/components/row-group';
+import { BackButton, ScreenHeader } from '@/components/screen-header';
+import { StatusScreen } from '@/components/status-screen';
+
+export function RestoreOrImportScreen(): ReactElement {
+  return (
+    <StatusScreen
+      header={<ScreenHeader title="Restore or import" leading={<BackButton />} />}
+      title="No need to start again"
+      message="You’ll see what would change before anything does."
+      footer={
+        <RowGroup>
+          <PressableRow
+            glyph={IconRestore}
+            tone="sleep"
+            label="Restore a backup"
+            description="From an old phone or your partner’s"
+            onPress={() => router.navigate('/restore')}
+          />
+          <PressableRow
+            glyph={IconFileImport}
+            tone="pump"
+            label="Import from another app"
+            description="Five other trackers, or CSV files from this one"
+            onPress={() => router.navigate('/import')}
+          />
+        </RowGroup>
+      }
+    />
+  );
+}
