@@ -40,6 +40,12 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="timer" />
           <Stack.Screen name="hospital" />
+          <Stack.Screen name="nursing" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="growth" />
+          <Stack.Screen name="report" />
+          <Stack.Screen name="backup" />
+          <Stack.Screen name="(sheets)/child" />
+          <Stack.Screen name="(sheets)/hand-over" />
           <Stack.Screen name="(sheets)/due-date" />
           <Stack.Screen name="(sheets)/baby-is-here" />
           <Stack.Screen name="(sheets)/when-to-call" />
