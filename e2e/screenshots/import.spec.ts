@@ -9,7 +9,7 @@ import {
 import { enterText, getControl, getVisibleText, openApp, pressControl } from '../support/app';
 import { chooseFiles } from '../support/choose-files';
 import { captureScreen } from '../support/screenshots';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const MONTH_FILES = { 'export.csv': HUCKLEBERRY_MONTH_CSV };
 const FAMILY = { profile: createProfile({ stage: 'newborn' }), children: [createChild()] };
@@ -70,5 +70,6 @@ test('import refusal and progress', async ({ page }) => {
   await chooseFiles(page, 'Choose files again', { 'export.csv': largeCsv });
   await pressControl(page, 'Continue');
   await pressControl(page, 'Import 30,000 entries');
+  await expect(page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
   await captureScreen(page, 'import-progress');
 });

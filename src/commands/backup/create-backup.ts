@@ -3,7 +3,7 @@ import { serializeBackup } from '@/file-formats/backup/backup';
 import type { OutgoingFile } from '@/services/files';
 
 import type { CommandContext } from '../command-runner';
-import type { ProgressListener } from '../import/run-batches';
+import type { ProgressListener } from '@/file-formats/run-batches';
 import { readSnapshot } from './read-snapshot';
 
 export async function createBackupFile(

@@ -6,7 +6,7 @@ import { PROFILE_ID } from '@/domain/profile';
 import type { StoredRecord } from '@/domain/stored-record';
 
 import type { CommandContext } from '../command-runner';
-import type { ProgressListener } from '../import/run-batches';
+import type { ProgressListener } from '@/file-formats/run-batches';
 import { visitEntryPages } from '../visit-entry-pages';
 
 async function readRecordSet<T extends StoredRecord>(

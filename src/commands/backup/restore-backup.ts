@@ -5,7 +5,7 @@ import { type MergeChoices, mergeSnapshots } from '@/domain/merge/merge-snapshot
 import { getRecordSetChanges, type RecordSet } from '@/domain/merge/record-set';
 
 import type { CommandContext } from '../command-runner';
-import { type ProgressListener, runBatches } from '../import/run-batches';
+import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 import { readSnapshot } from './read-snapshot';
 
 /** Open timers are written last and together, so that no interruption leaves two of one kind. */

@@ -5,7 +5,7 @@ import type { ImportRecord, ImportSource } from '@/file-formats/import/import-re
 import type { ChildTarget } from './child-choices';
 import { getPortableEventKey } from './event-keys';
 import { deriveSessionId } from './import-ids';
-import { runBatches } from './run-batches';
+import { runBatches } from '@/file-formats/run-batches';
 import type { EventGroup } from './select-new-entries';
 
 interface GroupOptions {

@@ -7,7 +7,7 @@ import { visitEntryPages } from '../visit-entry-pages';
 import type { ChildTarget } from './child-choices';
 import { getLocalEventKey } from './event-keys';
 import { deriveEntryId, getUndoMarkerId } from './import-ids';
-import type { ProgressListener } from './run-batches';
+import type { ProgressListener } from '@/file-formats/run-batches';
 
 /** The records that have one portable event key. Their drafts have their final `childId`. */
 export interface EventGroup {

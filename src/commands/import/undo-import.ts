@@ -6,7 +6,7 @@ import type { CommandContext, CommandRunner } from '../command-runner';
 import { visitEntryPages } from '../visit-entry-pages';
 import { getUndoMarkerId, isImportedChildId } from './import-ids';
 import { reconcileSessions } from './reconcile-sessions';
-import { type ProgressListener, runBatches } from './run-batches';
+import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 
 /**
  * Each tombstone is just later than the version that it deletes. In a backup merge it then does

@@ -6,7 +6,7 @@ import type { CommandContext, CommandRunner } from '../command-runner';
 import { updateProfile } from '../update-profile';
 import type { ImportPlan } from './plan-import';
 import { reconcileSessions } from './reconcile-sessions';
-import { type ProgressListener, runBatches } from './run-batches';
+import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 import type { NewEntry } from './select-new-entries';
 
 /** A record that replaces a tombstone must be the later change in a backup merge. */

@@ -1,4 +1,8 @@
-import { type ChildChoice, findSettledChoice } from '@/commands/import/child-choices';
+import {
+  type ChildChoice,
+  type ChildChoices,
+  findSettledChoice,
+} from '@/commands/import/child-choices';
 import { deriveChildId } from '@/commands/import/import-ids';
 import { getStartRange, type StartRange } from '@/commands/import/start-range';
 import { type ChildFormValues, parseChildFormValues } from '@/components/child-fields';
@@ -47,7 +51,7 @@ function suggestSelection(
 export function prepareChildAnswers(
   parsedImport: ParsedImport,
   { children, today, timeZone }: Family,
-) {
+): { settledChoices: ChildChoices; answers: ChildAnswer[] } {
   const settledChoices = new Map<string, ChildChoice>();
   const answers: ChildAnswer[] = [];
   for (const sourceChild of parsedImport.children) {

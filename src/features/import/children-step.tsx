@@ -19,7 +19,7 @@ import {
   validateChildAnswer,
 } from './child-answers';
 import { formatEntryCount, formatStartRange } from './import-screen-text';
-import { QuestionCard } from './question-card';
+import { QuestionCard } from '@/components/question-card';
 
 const NO_ERRORS: ChildAnswerErrors = { message: null, issues: [] };
 

@@ -16,7 +16,7 @@ import { DATE_ORDERS } from '@/file-formats/import/text/date-time';
 import { normalizeCharacters } from '@/file-formats/import/text/keyword';
 import type { UnitId } from '@/file-formats/import/text/quantity';
 
-import { QuestionCard } from './question-card';
+import { QuestionCard } from '@/components/question-card';
 
 const UNIT_LABELS: Partial<Record<UnitId, string>> = { c: '°C', f: '°F' };
 

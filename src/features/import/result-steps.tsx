@@ -6,7 +6,7 @@ import { returnToHome } from '@/components/navigation';
 import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 
 import { formatEntryCount } from './import-screen-text';
-import { StatusScreen } from './status-screen';
+import { StatusScreen } from '@/components/status-screen';
 import { UndoImportDialog } from './undo-import-dialog';
 
 interface DoneStepProps {

@@ -5,8 +5,9 @@ import { ProgressBar } from '@/components/progress-bar';
 import { ImportRefusalError } from '@/file-formats/import/import-refusal';
 import { describeRefusal } from '@/file-formats/import/import-text';
 
-import { StatusScreen } from './status-screen';
-import type { TaskName, TaskState } from './use-task';
+import { StatusScreen } from '@/components/status-screen';
+import type { TaskState } from '@/components/use-task';
+import type { TaskName } from './use-import-flow';
 
 interface StatusText {
   title: string;
@@ -41,7 +42,7 @@ const FAILURE_TEXTS: Record<TaskName, StatusText> = {
 
 interface TaskStepProps {
   header: ReactNode;
-  task: TaskState;
+  task: TaskState<TaskName>;
   onChooseFiles: () => void;
 }
 

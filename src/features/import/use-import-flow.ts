@@ -19,7 +19,9 @@ import {
   type Family,
   prepareChildAnswers,
 } from './child-answers';
-import { type TaskState, useTask } from './use-task';
+import { type TaskState, useTask } from '@/components/use-task';
+
+export type TaskName = 'reading' | 'checking' | 'writing' | 'undoing';
 
 export interface FileQuestionsStep {
   name: 'file-questions';
@@ -45,7 +47,7 @@ export interface ImportFlow {
   /** Null at the start. */
   step: ImportStep | null;
   /** While it is not null, it is shown in place of `step`. */
-  task: TaskState | null;
+  task: TaskState<TaskName> | null;
   family: Family;
   chooseFiles: () => void;
   /** Replaces the current step with one that has the user's latest input. */
@@ -64,7 +66,7 @@ export function useImportFlow(): ImportFlow {
   const { timeZone } = useFormatter();
   const family = { children: useChildren(), today: useToday(), timeZone };
   const [steps, setSteps] = useState<readonly ImportStep[]>([]);
-  const { task, startTask, clearTask } = useTask();
+  const { task, startTask, clearTask } = useTask<TaskName>();
 
   function pushStep(step: ImportStep): void {
     setSteps((previousSteps) => [...previousSteps, step]);

@@ -26,6 +26,16 @@ describe('parseCsvChunks', () => {
     );
   });
 
+  it('keeps the rows that follow a cell ending in an unescaped quote', () => {
+    const rows = [...parseCsvChunks('"a","said "hi""\n"b","5""\n"c",""\n', ',')].flat();
+
+    expect(rows).toEqual([
+      { rowNumber: 1, cells: ['a', 'said "hi"'], hasUnclosedQuote: false },
+      { rowNumber: 2, cells: ['b', '5"'], hasUnclosedQuote: false },
+      { rowNumber: 3, cells: ['c', ''], hasUnclosedQuote: false },
+    ]);
+  });
+
   it('counts blank rows in row numbers', () => {
     const rows = [...parseCsvChunks('a\n\n,,\nb\n', ',')].flat();
 

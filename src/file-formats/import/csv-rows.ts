@@ -10,9 +10,42 @@ export interface CsvRow {
 /** On Hermes, papaparse's time grows quadratically with the length of its input. */
 const CHUNK_LENGTH = 16_384;
 
-function hasUnclosedQuote({ data, errors }: Papa.ParseStepResult<string[]>): boolean {
-  const spansLines = errors.length > 0 && data.some((cell) => cell.includes('\n'));
-  return spansLines || errors.some(({ code }) => code === 'MissingQuotes');
+interface ParsedRow extends Omit<CsvRow, 'rowNumber'> {
+  /** The index in the chunk at which the next row starts. */
+  endIndex: number;
+}
+
+function parseRows(text: string, delimiter: string): ParsedRow[] {
+  const rows: ParsedRow[] = [];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors, meta }) {
+      const spansLines = errors.length > 0 && cells.some((cell) => cell.includes('\n'));
+      const hasUnclosedQuote = spansLines || errors.some(({ code }) => code === 'MissingQuotes');
+      rows.push({ cells, hasUnclosedQuote, endIndex: meta.cursor });
+    },
+  });
+  return rows;
+}
+
+/**
+ * Returns the first rows of `chunk` that are certain to be complete. In an export that does not
+ * escape quotes, the note `"5""` looks unclosed. Its line is then parsed alone and ends the result.
+ */
+function parseChunk(chunk: string, delimiter: string, isLastChunk: boolean): ParsedRow[] {
+  const rows = parseRows(chunk, delimiter).slice(0, isLastChunk ? undefined : -1);
+  const unclosedIndex = rows.findIndex(({ hasUnclosedQuote }) => hasUnclosedQuote);
+  if (unclosedIndex === -1) {
+    return rows;
+  }
+  const lineStartIndex = rows[unclosedIndex - 1]?.endIndex ?? 0;
+  const lineEndIndex = chunk.indexOf('\n', lineStartIndex);
+  const line = lineEndIndex === -1 ? '' : chunk.slice(lineStartIndex, lineEndIndex);
+  const [lineRow] = line.endsWith('""') ? parseRows(`${line}"`, delimiter) : [];
+  return lineRow
+    ? [...rows.slice(0, unclosedIndex), { ...lineRow, endIndex: lineEndIndex + 1 }]
+    : rows;
 }
 
 /**
@@ -25,29 +58,24 @@ export function* parseCsvChunks(text: string, delimiter: string): Generator<CsvR
   let rowCount = 0;
 
   while (startIndex < text.length) {
-    const results: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(text.slice(startIndex, startIndex + chunkLength), {
-      delimiter,
-      newline: '\n',
-      step: (result) => results.push(result),
-    });
-    const isLastChunk = startIndex + chunkLength >= text.length;
-    // The last row of any other chunk may be incomplete, so the next chunk starts with it.
-    const completeResults = isLastChunk ? results : results.slice(0, -1);
-    const lastResult = completeResults.at(-1);
-    if (!lastResult && !isLastChunk) {
-      chunkLength *= 2;
-      continue;
+    const endIndex = startIndex + chunkLength;
+    const isLastChunk = endIndex >= text.length;
+    const rows = parseChunk(text.slice(startIndex, endIndex), delimiter, isLastChunk);
+    const parsedLength = rows.at(-1)?.endIndex ?? 0;
+    if (parsedLength === 0 && isLastChunk) {
+      return;
     }
-    const rows = completeResults.map((result, index) => ({
-      rowNumber: rowCount + index + 1,
-      cells: result.data,
-      hasUnclosedQuote: hasUnclosedQuote(result),
-    }));
-    yield rows.filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+    yield rows
+      .map(({ cells, hasUnclosedQuote }, index) => ({
+        rowNumber: rowCount + index + 1,
+        cells,
+        hasUnclosedQuote,
+      }))
+      .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
     rowCount += rows.length;
-    startIndex = isLastChunk || !lastResult ? text.length : startIndex + lastResult.meta.cursor;
-    chunkLength = CHUNK_LENGTH;
+    startIndex += parsedLength;
+    // A row that is longer than the chunk is parsed again in a longer one.
+    chunkLength = parsedLength === 0 ? chunkLength * 2 : CHUNK_LENGTH;
   }
 }
 

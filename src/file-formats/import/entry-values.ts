@@ -101,7 +101,10 @@ export function createNursingValues(input: NursingInput): EntryValues {
 }
 
 /** Assigns half of `totalSeconds` to each side, and reports that in the preview. */
-export function divideSidesEvenly(row: Row, totalSeconds: number) {
+export function divideSidesEvenly(
+  row: Row,
+  totalSeconds: number,
+): Pick<NursingInput, 'leftSeconds' | 'rightSeconds'> {
   row.addNotice('sides-divided-evenly');
   const leftSeconds = Math.ceil(totalSeconds / 2);
   return { leftSeconds, rightSeconds: totalSeconds - leftSeconds };

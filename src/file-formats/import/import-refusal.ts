@@ -1,8 +1,5 @@
 import type { ImportSource } from './import-result';
 
-export const MAXIMUM_SIZE_MEGABYTES = 50;
-export const MAXIMUM_ROW_COUNT = 200_000;
-
 /** The reason for which no file of a selection can be imported. */
 export type ImportRefusal =
   | { code: 'too-large' | 'too-many-rows' }

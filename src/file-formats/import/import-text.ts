@@ -1,4 +1,5 @@
-import { type ImportRefusal, MAXIMUM_ROW_COUNT, MAXIMUM_SIZE_MEGABYTES } from './import-refusal';
+import { MAXIMUM_ROW_COUNT, MAXIMUM_SIZE_MEGABYTES } from '../file-limits';
+import type { ImportRefusal } from './import-refusal';
 import type { FileQuestion, ImportSource, Measure } from './import-result';
 
 export const IMPORT_SOURCE_LABELS: Record<ImportSource, string> = {

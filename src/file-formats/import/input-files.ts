@@ -2,7 +2,8 @@ import { unzipSync } from 'fflate';
 
 import type { PickedFile } from '@/services/files';
 
-import { ImportRefusalError, MAXIMUM_SIZE_MEGABYTES } from './import-refusal';
+import { MAXIMUM_SIZE_BYTES } from '../file-limits';
+import { ImportRefusalError } from './import-refusal';
 
 export interface InputFile {
   /** Unique within one selection. */
@@ -18,7 +19,6 @@ export interface InputFiles {
   ignoredFileNames: string[];
 }
 
-const MAXIMUM_SIZE_BYTES = MAXIMUM_SIZE_MEGABYTES * 1024 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b];
 const SYSTEM_PATH_PATTERN = /(^|\/)(__MACOSX\/|\.[^./]|Thumbs\.db$|desktop\.ini$)|\/$/i;
 const WORKBOOK_PATH_PATTERN = /^(xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/;

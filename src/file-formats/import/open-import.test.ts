@@ -26,7 +26,7 @@ describe('openImport', () => {
     ['unclosed-quote', { 'export.csv': CSV.slice(0, -5) }],
     [
       'unclosed-quote',
-      { 'export.csv': createHuckleberryCsv(`${DIAPER_ROW}"said "hi""`, `${DIAPER_ROW}"ok"`) },
+      { 'export.csv': createHuckleberryCsv(`${DIAPER_ROW}"never closed`, `${DIAPER_ROW}"ok"`) },
     ],
     ['truncated-file', { 'export.csv': `${CSV}Feed,2026-11-15 06:00,,,Formula,Bottle,9` }],
     ['damaged-archive', { 'export.zip': ZIP.slice(0, -30) }],

@@ -1,8 +1,10 @@
 import type { PickedFile } from '@/services/files';
 
+import { isBackupText } from '../backup/backup';
+import { MAXIMUM_ROW_COUNT } from '../file-limits';
 import { yieldToEventLoop } from '../yield-to-event-loop';
 import { type CsvRow, parseCsvChunks } from './csv-rows';
-import { type ImportRefusal, ImportRefusalError, MAXIMUM_ROW_COUNT } from './import-refusal';
+import { type ImportRefusal, ImportRefusalError } from './import-refusal';
 import type { ImportSource, RowLocation } from './import-result';
 import { hasTableExtension, type InputFile, readInputFiles } from './input-files';
 import { findTableHeader, hasIncompleteLastRow, selectDataRows, type Table } from './table';
@@ -20,7 +22,6 @@ const DECODE_CHUNK_BYTES = 512 * 1024;
 const CHUNKS_PER_YIELD = 8;
 /** Title rows and a header can precede the data rows that count toward the limit. */
 const NON_DATA_ROW_ALLOWANCE = 100;
-const BACKUP_PATTERN = /^\s*\{[^]{0,200}newborn-backup/;
 
 /** Returns the text with "\n" line ends, or null when `bytes` is not UTF-8. */
 async function decodeText(bytes: Uint8Array): Promise<string | null> {
@@ -37,7 +38,11 @@ async function decodeText(bytes: Uint8Array): Promise<string | null> {
     }
     await yieldToEventLoop();
   }
-  return parts.join('').replace(/\r+\n?/g, '\n');
+  // Concatenated files keep their byte order marks, which papaparse's cursor does not count.
+  return parts
+    .join('')
+    .replace(/\r+\n?/g, '\n')
+    .replace(/^\ufeff/gm, '');
 }
 
 async function parseRows(text: string, delimiter: string, maximumRowCount: number) {
@@ -83,7 +88,7 @@ async function openFile(file: InputFile, maximumRowCount: number): Promise<Opene
   if (text === null) {
     return { table: null, rows: [], refusal: { code: 'unrecognized-file', fileName } };
   }
-  if (BACKUP_PATTERN.test(text)) {
+  if (isBackupText(text)) {
     throw new ImportRefusalError({ code: 'backup-file', fileName });
   }
   const header = findTableHeader(text, fileName);

@@ -55,6 +55,14 @@ describe('Glow Baby', () => {
     ]);
   });
 
+  it('does not read another timed activity as sleep', async () => {
+    const csv = createCsv('Begin time,End time', `${TIME},${TIME}`);
+
+    expect(await parseSkipReasons({ 'sleep.csv': csv, 'tummy_time.csv': csv })).toEqual([
+      'unrecognized-file',
+    ]);
+  });
+
   it.each([
     [DIAPER_HEADER, `${TIME},clean,,`, 'dry-diaper'],
     ['Time of feeding,Ingredients,Amount,Unit type', `${TIME},Oatmeal,115,g`, 'untracked-type'],

@@ -60,12 +60,18 @@ const growthLayout: TableLayout = {
   ],
 };
 
+/** Other timed activities also begin and end, so a sleep file has that name or no further column. */
+function isSleepTable(columns: Columns, fileName: string): boolean {
+  const isOtherActivity = /pump|tummy|bath|activit/i.test(fileName);
+  return /sleep/i.test(fileName) || (columns.namedColumns.length <= 2 && !isOtherActivity);
+}
+
 function findLayout(columns: Columns, fileName: string): TableLayout | null {
   if (columns.hasAll('Begin time')) {
-    if (/pump/i.test(fileName) || columns.hasAll('Amount')) {
-      return null;
+    if (columns.hasAny('Left', 'Right') && !/pump/i.test(fileName)) {
+      return nursingLayout;
     }
-    return columns.hasAny('Left', 'Right') ? nursingLayout : sleepLayout;
+    return isSleepTable(columns, fileName) ? sleepLayout : null;
   }
   if (columns.hasAny('Diaper time', 'In the diaper')) {
     return diaperLayout;

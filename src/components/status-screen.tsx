@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { announceMessage } from '@/components/announce-message';
-import { Card } from '@/components/card';
-import { Scene } from '@/components/scene';
-import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { announceMessage } from './announce-message';
+import { Card } from './card';
+import { Scene } from './scene';
+import { Screen } from './screen';
+import { Text } from './text';
 import type { SceneVariant } from '@/theme/scene-colors';
 import { SPACING } from '@/theme/spacing';
 

@@ -1,29 +1,27 @@
 import { useRef, useState } from 'react';
 
-import type { ProgressListener } from '@/commands/import/run-batches';
-import { playHaptic } from '@/components/haptics';
+import { playHaptic } from './haptics';
 
-export type TaskName = 'reading' | 'checking' | 'writing' | 'undoing';
-
-export type TaskState =
+export type TaskState<TaskName extends string> =
   | { status: 'running'; name: TaskName; fraction: number }
   | { status: 'failed'; name: TaskName; error: unknown; retry: () => void };
 
-interface TaskRunner {
+interface TaskRunner<TaskName extends string> {
   /** Null when no task is running or has failed. */
-  task: TaskState | null;
+  task: TaskState<TaskName> | null;
   /** Runs `work` in place of any current task, and passes its result to `onDone`. */
   startTask: <Result>(
     name: TaskName,
-    work: (onProgress: ProgressListener) => Promise<Result>,
+    work: (onProgress: (fraction: number) => void) => Promise<Result>,
     onDone: (result: Result) => void,
   ) => void;
   /** Dismisses a failure, or discards the result of the running task. */
   clearTask: () => void;
 }
 
-export function useTask(): TaskRunner {
-  const [task, setTask] = useState<TaskState | null>(null);
+/** Tracks the progress and failure of one long job at a time. */
+export function useTask<TaskName extends string>(): TaskRunner<TaskName> {
+  const [task, setTask] = useState<TaskState<TaskName> | null>(null);
   const currentTaskIdRef = useRef(0);
 
   function clearTask(): void {
@@ -31,7 +29,7 @@ export function useTask(): TaskRunner {
     setTask(null);
   }
 
-  const startTask: TaskRunner['startTask'] = (name, work, onDone) => {
+  const startTask: TaskRunner<TaskName>['startTask'] = (name, work, onDone) => {
     currentTaskIdRef.current += 1;
     const taskId = currentTaskIdRef.current;
     const isCurrent = (): boolean => taskId === currentTaskIdRef.current;

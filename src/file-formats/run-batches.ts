@@ -1,8 +1,8 @@
-import { yieldToEventLoop } from '@/file-formats/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 export type ProgressListener = (fraction: number) => void;
 
-export const BATCH_SIZE = 500;
+const BATCH_SIZE = 500;
 
 /** Calls `runBatch` for consecutive slices of `items`, and yields to the event loop after each. */
 export async function runBatches<Item>(
