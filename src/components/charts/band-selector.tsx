@@ -69,7 +69,8 @@ export function BandSelector({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives its adjustable trait only from this name, not from role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={selectedText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

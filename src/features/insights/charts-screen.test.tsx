@@ -34,7 +34,7 @@ function createTouch(x: number, y = 50) {
 }
 
 async function findChart(label: string) {
-  const chart = await screen.findByLabelText(label);
+  const chart = await screen.findByRole('adjustable', { name: label });
   fireEvent(chart, 'layout', PLOT_LAYOUT);
   return chart;
 }

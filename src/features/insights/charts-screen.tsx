@@ -13,6 +13,7 @@ import { PERIOD_DAY_COUNTS, type PeriodDayCount } from '@/domain/insights/insigh
 import { useServices } from '@/state/app-context';
 import { useSelectedChild } from '@/state/app-state-hooks';
 import { useChildSwitcher } from '@/state/use-child-switcher';
+import { useTheme } from '@/theme/theme';
 
 import { InsightsCards } from './cards/insights-cards';
 import { STORE_FAILURE_MESSAGE } from './entitlement/store-messages';
@@ -67,21 +68,22 @@ interface ChartsScreenProps {
 
 /** Insights for a subscriber. */
 export function ChartsScreen({ isStoreSlow, onCheckStore }: ChartsScreenProps): ReactElement {
+  const { hasLargeText } = useTheme();
   const child = useSelectedChild();
   const childSwitcher = useChildSwitcher();
   const [dayCount, setDayCount] = useState<PeriodDayCount>(7);
+  const periodControl = child && (
+    <SegmentedControl
+      label="Period"
+      choices={PERIOD_CHOICES}
+      value={dayCount}
+      onChange={setDayCount}
+    />
+  );
   const header = (
     <>
-      <ScreenHeader title="Insights">
-        {child && (
-          <SegmentedControl
-            label="Period"
-            choices={PERIOD_CHOICES}
-            value={dayCount}
-            onChange={setDayCount}
-          />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="Insights">{!hasLargeText && periodControl}</ScreenHeader>
+      {hasLargeText && periodControl}
       <ChildSwitcher {...childSwitcher} />
     </>
   );

@@ -11,13 +11,15 @@ import { Scene } from '@/components/scene';
 import { Text } from '@/components/text';
 import { createSampleInsights } from '@/domain/insights/sample-insights';
 import { SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
 
 import { MetricCard } from '../cards/metric-card';
 import { RhythmCard } from '../cards/rhythm-card';
 
 export function PaywallHero(): ReactElement {
+  const { hasLargeText } = useTheme();
   return (
-    <Card style={styles.hero}>
+    <Card style={[styles.hero, hasLargeText && styles.heroAboveSun]}>
       <Scene variant="day" composition="corner" />
       <View style={styles.heroTexts}>
         <Text role="heading" variant="heading">
@@ -53,5 +55,6 @@ export function PaywallPreview(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { overflow: 'hidden', paddingBottom: SPACING.xxl },
+  heroAboveSun: { paddingBottom: 112 },
   heroTexts: { gap: SPACING.xs },
 });
