@@ -23,8 +23,15 @@ const EXTRA_ENTRIES = Array.from({ length: 20 }, (_, index) => {
   ];
 }).flat();
 
-for (const format of ['A4', 'Letter']) {
-  test(`the fullest report prints on one ${format} page`, async ({ page }, testInfo) => {
+const PAPER_SIZES = {
+  A4: { format: 'A4' },
+  Letter: { format: 'Letter' },
+  // WebKit prints 1.25 CSS pixels per point, where Chromium prints 1.33.
+  'WebKit Letter': { width: 765, height: 990 },
+};
+
+for (const [paperName, paperSize] of Object.entries(PAPER_SIZES)) {
+  test(`the fullest report prints on one ${paperName} page`, async ({ page }, testInfo) => {
     const children = [createChild({ name: 'W'.repeat(40) })];
     await openApp(page, {
       data: { ...createCheckupData(EXTRA_ENTRIES), children },
@@ -38,7 +45,7 @@ for (const format of ['A4', 'Letter']) {
     const printPage = await page.context().newPage();
     await printPage.setContent(readFileSync(await download.path(), 'utf8'));
 
-    const pdf = await printPage.pdf({ format, path: testInfo.outputPath('report.pdf') });
+    const pdf = await printPage.pdf({ ...paperSize, path: testInfo.outputPath('report.pdf') });
 
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   });

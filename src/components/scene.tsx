@@ -6,6 +6,8 @@ import type { ColorName } from '@/theme/colors';
 import { DARK_SCENE_COLORS, LIGHT_SCENE_COLORS, type SceneVariant } from '@/theme/scene-colors';
 import { useTheme } from '@/theme/theme';
 
+/** The drawing is stretched from this size until the first layout. */
+const INITIAL_SIZE = { width: 358, height: 240 };
 const HALO_SCALES = [2.95, 2.25, 1.6];
 const CORNER_HALO_SCALES = [2.2, 1.6];
 /** Position as fractions of the width and the sky's height, then radius in points. */
@@ -63,7 +65,7 @@ export function Scene({
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const sceneColors = (isDark ? DARK_SCENE_COLORS : LIGHT_SCENE_COLORS)[variant];
   const isCorner = composition === 'corner';
-  const { width, height } = layout ?? { width: 0, height: 0 };
+  const { width, height } = layout ?? INITIAL_SIZE;
   const hillsHeight = Math.min(height * (groundColor ? 0.24 : 0.2), 88);
   const horizonY = height - hillsHeight;
   const amplitude = hillsHeight * (isCorner ? 0.42 : 0.22);
@@ -78,7 +80,7 @@ export function Scene({
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={[styles.scene, { backgroundColor: sceneColors.skyMiddle }]}
     >
-      <Svg width={width} height={height}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={sceneColors.skyTop} />

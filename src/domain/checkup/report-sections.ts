@@ -7,7 +7,7 @@ import { describeChangeFromBirth } from './growth';
 import type { Report } from './report';
 
 /** Three sections of this many items and a 14-day table fill one printed page. */
-const MAXIMUM_ITEM_COUNT = 7;
+const MAXIMUM_ITEM_COUNT = 6;
 
 export interface ReportItem {
   time: string;

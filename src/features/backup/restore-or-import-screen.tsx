@@ -27,7 +27,7 @@ export function RestoreOrImportScreen(): ReactElement {
             glyph={IconFileImport}
             tone="pump"
             label="Import from another app"
-            description="Five other trackers, or CSV files from this one"
+            description="From its CSV or zip export"
             onPress={() => router.navigate('/import')}
           />
         </RowGroup>

@@ -14,8 +14,7 @@ p { margin: 0; color: #675e70; }
 table { width: 100%; table-layout: fixed; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 th, td { padding: 2px 6px; border-bottom: 1px solid #e7ddd0; text-align: left; }
 h1, header p, th, td { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-.days th, .days td { padding: 3px 6px; }
-.days thead th { background: #f2eadf; }
+.days thead th { padding-block: 4px; background: #f2eadf; }
 .days td, .days thead th + th { text-align: right; }
 .items td:nth-child(1) { width: 18%; }
 .items td:nth-child(2) { font-weight: 600; }
