@@ -4,12 +4,13 @@ import { joinTextParts, NURSING_SIDE_LABELS } from '../format/entry-text';
 import type { Formatter } from '../format/formatter';
 import { formatCountdown } from '../format/pregnancy-text';
 import { getNextNursingSide } from '../nursing-sides';
-import type { PregnancyProgress } from '../pregnancy';
+import { getTrimester, type PregnancyProgress, type Trimester } from '../pregnancy';
 import { formatAppLink } from './app-link';
 import { formatClockTime } from './clock-time-text';
 import type { NamedActivity } from './named-activity';
 
-export type WidgetRowIcon = 'nursing' | 'side' | 'bottle' | 'diaper' | 'contraction' | 'calendar';
+export type WidgetRowIcon =
+  'nursing' | 'side' | 'bottle' | 'diaper' | 'contraction' | 'trimester' | 'calendar';
 
 export interface WidgetRow {
   icon: WidgetRowIcon;
@@ -38,6 +39,11 @@ export interface WidgetPanel {
 type TimeFormatter = (instant: number) => string;
 
 const NO_ENTRY_TEXT = 'None yet';
+const TRIMESTER_LABELS: Record<Trimester, string> = {
+  first: 'First',
+  second: 'Second',
+  third: 'Third',
+};
 
 function formatRow({ label, value }: WidgetRow): string {
   return value === NO_ENTRY_TEXT ? `No ${label.toLowerCase()} yet` : `${label} ${value}`;
@@ -127,6 +133,15 @@ export function createSessionRow(
   return { icon: 'contraction', label: 'Timing', value, url };
 }
 
+function createTrimesterRow({ week }: PregnancyProgress, url: string): WidgetRow {
+  return {
+    icon: 'trimester',
+    label: 'Trimester',
+    value: TRIMESTER_LABELS[getTrimester(week)],
+    url,
+  };
+}
+
 /** A null `progress` leaves out the week and the countdown, for a panel that must never expire. */
 export function createPregnancyPanel(
   dueDateText: string,
@@ -137,12 +152,13 @@ export function createPregnancyPanel(
   const headline = progress ? `Week ${progress.week}` : 'Hello';
   const caption = progress ? formatCountdown(progress) : 'Tap to update';
   const dueDateRow: WidgetRow = { icon: 'calendar', label: 'Due', value: dueDateText, url };
+  const firstRow = sessionRow ?? (progress && createTrimesterRow(progress, url));
   return {
     sky: 'day',
     label: 'Pregnancy',
     headline,
     caption,
-    rows: sessionRow ? [sessionRow, dueDateRow] : [dueDateRow],
+    rows: firstRow ? [firstRow, dueDateRow] : [dueDateRow],
     lockScreenLines: [headline, caption, formatRow(sessionRow ?? dueDateRow)],
     inlineText: joinTextParts([headline, caption]),
     url: sessionRow?.url ?? url,

@@ -17,8 +17,6 @@ export function createLinkSource(
   notifications: NotificationsLibrary,
   linking: LinkingLibrary,
 ): LinkSource {
-  let hasReadLaunchUrl = false;
-
   return {
     subscribeToLinks(listener) {
       function handleResponse(response: NotificationResponse | null): void {
@@ -35,10 +33,8 @@ export function createLinkSource(
         linking.addEventListener('url', ({ url }) => listener(url)),
       ];
       handleResponse(notifications.getLastNotificationResponse());
-      if (!hasReadLaunchUrl) {
-        hasReadLaunchUrl = true;
-        linking.getInitialURL().then((url) => url && listener(url), console.warn);
-      }
+      // Android can start a new activity, with a new launch URL, in a process that is still alive.
+      linking.getInitialURL().then((url) => url && listener(url), console.warn);
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };

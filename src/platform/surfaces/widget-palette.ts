@@ -39,6 +39,7 @@ function createPalette(colors: Colors, scenes: Record<SceneVariant, SceneColors>
       diaper: getToneColors('diaper'),
       sleep: getToneColors('sleep'),
       contraction: getToneColors('contraction'),
+      trimester: getToneColors('diaper'),
       calendar: getToneColors('accent'),
     },
     scenes: { day: scenes.day, night: scenes.night },

@@ -79,7 +79,7 @@ function createFixture(width?: number, timelineFile = createTimelineFile(), now 
 describe('the Android widget', () => {
   it.each([
     ['neutral', 340, 'Tap to open'],
-    ['pregnancy', 160, 'Pregnancy|Week 30|70 days to go|Due|Mar 22'],
+    ['pregnancy', 160, 'Pregnancy|Week 30|70 days to go|Trimester|Third|Due|Mar 22'],
     ['newborn', 340, 'Noa|Awake|Since 1:30 PM|Fed|11:10 AM|Next|Left|Diaper|1:35 PM'],
     ['twins', 160, 'Eli|Asleep|Since 1:23 PM|Fed|12:40 PM|Diaper|Sun 10:50 PM'],
   ] as const)('shows %s at width %s as %s', async (contentName, width, expectedText) => {

@@ -55,8 +55,19 @@ function NeutralPanel({ palette, width, height }: AreaProps): ReactElement {
   );
 }
 
-function CompactPanel({ panel, palette, width, height }: PanelProps): ReactElement {
-  const rowsHeight = panel.rows.length * COMPACT_ROW_HEIGHT + 2 * COMPACT_ROWS_PADDING;
+interface CompactPanelProps extends PanelProps {
+  /** The largest row count among the adjacent panels, so that their horizons line up. */
+  rowCount: number;
+}
+
+function CompactPanel({
+  panel,
+  palette,
+  width,
+  height,
+  rowCount,
+}: CompactPanelProps): ReactElement {
+  const rowsHeight = rowCount * COMPACT_ROW_HEIGHT + 2 * COMPACT_ROWS_PADDING;
   return (
     <FlexWidget {...createLinkProps(panel.url, describePanel(panel))} style={{ width, height }}>
       <Sky panel={panel} palette={palette} width={width} height={height - rowsHeight} />
@@ -105,8 +116,9 @@ function renderPanels({ content, ...area }: HomeScreenWidgetProps): ReactElement
     return <WidePanel {...area} panel={firstPanel} />;
   }
   const width = (area.width - (panels.length - 1) * COLUMN_GAP) / panels.length;
+  const rowCount = Math.max(...panels.map(({ rows }) => rows.length));
   return panels.map((panel) => (
-    <CompactPanel key={panel.url} {...area} panel={panel} width={width} />
+    <CompactPanel key={panel.url} {...area} panel={panel} width={width} rowCount={rowCount} />
   ));
 }
 

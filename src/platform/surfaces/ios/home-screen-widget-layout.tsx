@@ -52,6 +52,7 @@ export function renderHomeScreenWidget(
     bottle: 'waterbottle',
     diaper: 'drop',
     contraction: 'stopwatch',
+    trimester: 'leaf',
     calendar: 'calendar',
   } as const;
   const isDark = content.isAlwaysDark || environment.colorScheme === 'dark';
@@ -66,17 +67,26 @@ export function renderHomeScreenWidget(
     return <Text modifiers={style.concat(lineLimit(1), minimumScaleFactor(0.8))}>{text}</Text>;
   }
 
-  function renderShape(Shape: typeof Circle, color: string, size: number, x: number, y: number) {
-    const shapeFrame = frame({ width: size, height: size });
-    return <Shape modifiers={[foregroundStyle(color), shapeFrame, offset({ x, y })]} />;
-  }
+  /** `scale` is 1 for a sky above three rows, and larger for a taller sky. */
+  function renderScene(sky: WidgetPanel['sky'], scale: number): ReactElement {
+    // An offset and a scale effect change the drawing but not the size of the stack.
+    function renderSunRing(color: string, ringScale: number): ReactElement {
+      const size = frame({ width: 24 * scale, height: 24 * scale });
+      const position = offset({ x: -7 * scale, y: -2 * scale });
+      return (
+        <Circle modifiers={[foregroundStyle(color), size, scaleEffect(ringScale), position]} />
+      );
+    }
 
-  function renderHill(color: string, x: number, y: number): ReactElement {
-    const style = [foregroundStyle(color), frame({ height: 30 }), scaleEffect({ x: 1.2, y: 1 })];
-    return <Ellipse modifiers={style.concat(offset({ x, y }))} />;
-  }
+    function renderHill(color: string, x: number, y: number): ReactElement {
+      const style = [
+        foregroundStyle(color),
+        frame({ height: 30 * scale }),
+        scaleEffect({ x: 1.2, y: 1 }),
+      ];
+      return <Ellipse modifiers={style.concat(offset({ x, y: y * scale }))} />;
+    }
 
-  function renderScene(sky: WidgetPanel['sky']): ReactElement {
     const colors = palette.scenes[sky];
     const gradient = foregroundStyle({
       type: 'linearGradient',
@@ -84,15 +94,20 @@ export function renderHomeScreenWidget(
       startPoint: { x: 0, y: 0 },
       endPoint: { x: 0, y: 1 },
     });
-    const moonOffset = offset({ x: -12, y: -34 });
+    const moonOffset = offset({ x: -12 * scale, y: -22 * scale });
     return (
       <ZStack alignment="bottomTrailing" modifiers={[clipped()]}>
         <Rectangle modifiers={[gradient]} />
-        {sky === 'day' && renderShape(Circle, colors.halo, 64, 14, 18)}
-        {sky === 'day' && renderShape(Circle, colors.halo, 44, 4, 8)}
-        {sky === 'day' && renderShape(Circle, colors.sun, 26, -5, -1)}
+        {sky === 'day' && renderSunRing(colors.halo, 2.2)}
+        {sky === 'day' && renderSunRing(colors.halo, 1.6)}
+        {sky === 'day' && renderSunRing(colors.sun, 1)}
         {sky === 'night' && (
-          <Image systemName="moon.fill" size={20} color={colors.moon} modifiers={[moonOffset]} />
+          <Image
+            systemName="moon.fill"
+            size={16 * scale}
+            color={colors.moon}
+            modifiers={[moonOffset]}
+          />
         )}
         {renderHill(colors.farHill, 70, 19)}
         {renderHill(colors.nearHill, -30, 23)}
@@ -100,17 +115,17 @@ export function renderHomeScreenWidget(
     );
   }
 
-  function renderSky(panel: WidgetPanel): ReactElement {
+  function renderSky(panel: WidgetPanel, scale: number): ReactElement {
     return (
       <ZStack modifiers={[fill]}>
-        {isFullColor && renderScene(panel.sky)}
+        {isFullColor && renderScene(panel.sky, scale)}
         <VStack
           alignment="leading"
           spacing={0}
           modifiers={[padding({ top: 11, horizontal: 13 }), fill]}
         >
           {renderText(panel.label, 12, 'bold', palette.text)}
-          {renderText(panel.headline, panel.rows.length > 2 ? 24 : 28, 'medium', palette.text)}
+          {renderText(panel.headline, scale > 1 ? 28 : 24, 'medium', palette.text)}
           {renderText(panel.caption, 12, 'medium', palette.text)}
         </VStack>
       </ZStack>
@@ -153,11 +168,12 @@ export function renderHomeScreenWidget(
     );
   }
 
-  function renderCompactPanel(panel: WidgetPanel): ReactElement {
+  function renderCompactPanel(panel: WidgetPanel, rowCount: number): ReactElement {
+    const rowsFrame = frame({ height: rowCount * 17, alignment: 'top' });
     return (
       <VStack spacing={0}>
-        {renderSky(panel)}
-        <VStack spacing={2} modifiers={[padding({ top: 6, bottom: 10, horizontal: 13 })]}>
+        {renderSky(panel, rowCount > 2 ? 1 : 1.2)}
+        <VStack spacing={2} modifiers={[rowsFrame, padding({ top: 6, bottom: 8, horizontal: 13 })]}>
           {panel.rows.map(renderCompactRow)}
         </VStack>
       </VStack>
@@ -169,18 +185,18 @@ export function renderHomeScreenWidget(
     if (!selectedPanel) {
       return (
         <ZStack modifiers={[fill]}>
-          {isFullColor && renderScene('day')}
+          {isFullColor && renderScene('day', 1.9)}
           {renderText('Tap to open', 14, 'medium', palette.text)}
         </ZStack>
       );
     }
     if (environment.widgetFamily === 'systemSmall') {
-      return renderCompactPanel(selectedPanel);
+      return renderCompactPanel(selectedPanel, selectedPanel.rows.length);
     }
     if (panels.length === 1) {
       return (
         <HStack spacing={0}>
-          {renderSky(selectedPanel)}
+          {renderSky(selectedPanel, 1.9)}
           <VStack
             spacing={8}
             modifiers={[padding({ horizontal: 14 }), frame({ maxWidth: Infinity })]}
@@ -191,11 +207,13 @@ export function renderHomeScreenWidget(
       );
     }
     const firstIndex = Math.max(0, selectedPanelIndex - 1);
+    const shownPanels = panels.slice(firstIndex, firstIndex + 2);
+    const rowCount = Math.max(...shownPanels.map(({ rows }) => rows.length));
     return (
       <HStack spacing={2}>
-        {panels.slice(firstIndex, firstIndex + 2).map((panel) => (
+        {shownPanels.map((panel) => (
           <Link key={panel.url} destination={panel.url}>
-            {renderCompactPanel(panel)}
+            {renderCompactPanel(panel, rowCount)}
           </Link>
         ))}
       </HStack>

@@ -73,7 +73,7 @@ describe.each(FAMILIES)('the %s widget', (family) => {
 describe('the texts of a widget', () => {
   it.each([
     ['neutral', 'systemSmall', 'Tap to open'],
-    ['pregnancy', 'systemSmall', 'Pregnancy|Week 30|70 days to go|Due|Mar 22'],
+    ['pregnancy', 'systemSmall', 'Pregnancy|Week 30|70 days to go|Trimester|Third|Due|Mar 22'],
     ['pregnancy', 'accessoryInline', 'Week 30 · 70 days to go'],
     ['newborn', 'systemMedium', 'Noa|Awake|Since 1:30 PM|Fed|11:10 AM|Next|Left|Diaper|1:35 PM'],
     ['newborn', 'accessoryRectangular', 'Noa · Awake|Fed 11:10 AM · Next Left|Diaper 1:35 PM'],
