@@ -19,8 +19,9 @@ interface FormSheetProps extends Omit<SheetProps, 'footer' | 'headerAction' | 'c
   hasUnsavedChanges: boolean;
   /** False once the errors of a refused save have been corrected, which hides the reminder. */
   hasFieldErrors?: boolean;
-  /** Null hides the button, for a form whose choices save on tap. */
-  saveLabel?: string | null;
+  saveLabel?: string;
+  /** Replaces the Save button, for a form whose choices save on tap. */
+  renderSaveControls?: (submitForm: SubmitForm) => ReactElement;
   /** Runs after a successful save. Defaults to closing the sheet. */
   onSaved?: () => void;
   /** `submitForm` runs another write, such as a deletion, that ends the form as Save does. */
@@ -35,6 +36,7 @@ export function FormSheet({
   hasFieldErrors = true,
   saveLabel = 'Save',
   onSaved = closeScreen,
+  renderSaveControls,
   renderHeaderAction,
   children,
   ...sheetProps
@@ -53,6 +55,13 @@ export function FormSheet({
     }
   }, [isSaved]);
 
+  /** A tap on another control while the sheet is closing must not write a second time. */
+  function submitForm(save: () => Promise<SubmissionResult>): void {
+    if (!isSaved) {
+      void submit(save);
+    }
+  }
+
   const footer = (
     <View>
       <ErrorText message={status === 'failed' ? SAVE_FAILURE_MESSAGE : null} align="center" />
@@ -64,14 +73,14 @@ export function FormSheet({
         }
         align="center"
       />
-      {saveLabel !== null && (
+      {renderSaveControls?.(submitForm) ?? (
         <Button label={saveLabel} isDisabled={isSaved} onPress={() => submit(onSave)} />
       )}
     </View>
   );
   return (
-    <Sheet {...sheetProps} headerAction={renderHeaderAction?.(submit)} footer={footer}>
-      {typeof children === 'function' ? children(submit) : children}
+    <Sheet {...sheetProps} headerAction={renderHeaderAction?.(submitForm)} footer={footer}>
+      {typeof children === 'function' ? children(submitForm) : children}
       {blockedAction && (
         <ConfirmDialog
           title="Discard your changes?"
