@@ -16,7 +16,14 @@ import {
 } from '@test/factories';
 import { DEFAULT_NOW } from '@test/instants';
 
-import { advanceTime, enterText, openApp, pickDateTime, pressControl } from '../support/app';
+import {
+  advanceTime,
+  enterText,
+  getVisibleText,
+  openApp,
+  pickDateTime,
+  pressControl,
+} from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -122,6 +129,7 @@ test('growth', async ({ page }) => {
   await pressControl(page, /^Growth, /);
   await captureScreen(page, 'entry-growth-metric');
   await pressControl(page, 'lb, in', 'radio');
+  await getVisibleText(page, 'Pounds').waitFor();
   await captureScreen(page, 'entry-growth-imperial');
 });
 
@@ -148,7 +156,11 @@ test('a temperature', async ({ page }) => {
   await captureScreen(page, 'entry-temperature-fever');
   await advanceTime(page, DOUBLE_TAP_WINDOW_MS);
   await pressControl(page, 'Save');
+  await getVisibleText(page, '38.2 °C saved').waitFor();
   await captureScreen(page, 'entry-temperature-fever-saved');
+  await pressControl(page, 'Close');
+  await pressControl(page, /^Temperature, /);
+  await captureScreen(page, 'entry-temperature-edit');
 });
 
 test('a deleted entry', async ({ page }) => {

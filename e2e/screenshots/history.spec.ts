@@ -9,9 +9,15 @@ import {
 } from '@test/factories';
 import { parseInstant } from '@test/instants';
 
-import { openApp, pressControl } from '../support/app';
+import { getVisibleText, openApp, pressControl } from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
+
+/** Captures the screen once the list has loaded far enough to show `expectedText`. */
+async function captureList(page: Page, name: string, expectedText: string | RegExp): Promise<void> {
+  await getVisibleText(page, expectedText).waitFor();
+  await captureScreen(page, name);
+}
 
 async function pickJumpDate(page: Page, date: string): Promise<void> {
   await pressControl(page, 'Jump to a date');
@@ -20,18 +26,18 @@ async function pickJumpDate(page: Page, date: string): Promise<void> {
 
 test('a month of entries', async ({ page }) => {
   await openApp(page, { scenario: 'newborn', path: '/history' });
-  await captureScreen(page, 'history');
+  await captureList(page, 'history', 'Today');
   await pressControl(page, 'Diaper', 'radio');
-  await captureScreen(page, 'history-filtered');
+  await captureList(page, 'history-filtered', /wet · /);
   await pressControl(page, 'All', 'radio');
 
   await pickJumpDate(page, '2027-01-02');
   await captureScreen(page, 'history-jump-dialog');
   await pressControl(page, 'Show this day');
-  await captureScreen(page, 'history-jumped');
+  await captureList(page, 'history-jumped', 'Newer days');
   await pickJumpDate(page, '2026-06-01');
   await pressControl(page, 'Show this day');
-  await captureScreen(page, 'history-before-first-day');
+  await captureList(page, 'history-before-first-day', 'Nothing that far back');
 });
 
 test('notes and a day with only the end of a sleep', async ({ page }) => {
@@ -46,22 +52,22 @@ test('notes and a day with only the end of a sleep', async ({ page }) => {
     createTemperatureReading({ startAt, note: 'Under the arm, just after waking from a long nap' }),
   ];
   await openApp(page, { data: createNewbornData(entries), path: '/history' });
-  await captureScreen(page, 'history-continued-sleep');
+  await captureList(page, 'history-continued-sleep', 'Today');
 });
 
 test('twins', async ({ page }) => {
   await openApp(page, { scenario: 'twins', path: '/history' });
-  await captureScreen(page, 'history-twins');
+  await captureList(page, 'history-twins', 'Today');
 });
 
 test('labor', async ({ page }) => {
   await openApp(page, { scenario: 'labor', path: '/history' });
-  await captureScreen(page, 'history-labor');
+  await captureList(page, 'history-labor', 'Today');
 });
 
 test('no entries', async ({ page }) => {
   await openApp(page, { scenario: 'newborn-empty', path: '/history' });
-  await captureScreen(page, 'history-empty');
+  await captureList(page, 'history-empty', 'Nothing logged yet');
   await pressControl(page, 'Sleep', 'radio');
-  await captureScreen(page, 'history-empty-filter');
+  await captureList(page, 'history-empty-filter', 'No sleep logged yet');
 });

@@ -20,17 +20,17 @@ export function DeleteEntryButton({ entry, onConfirm }: DeleteEntryButtonProps):
   const now = useNowEachMinute();
   const child = useEntryChild(entry);
   const [isConfirming, setIsConfirming] = useState(false);
+  const childAndTime = joinTextParts([
+    child?.displayName ?? null,
+    formatter.formatDateTime(entry.startAt, now),
+  ]);
   return (
     <>
       <IconButton label="Delete entry" glyph={IconTrash} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
           title={`Delete this ${ENTRY_TYPE_LABELS[entry.type].toLowerCase()} entry?`}
-          message={joinTextParts([
-            child?.displayName ?? null,
-            formatter.formatDateTime(entry.startAt, now),
-            describeEntry(entry, formatter),
-          ])}
+          message={`${childAndTime}\n${describeEntry(entry, formatter)}`}
           confirmLabel="Delete"
           onConfirm={() => {
             setIsConfirming(false);

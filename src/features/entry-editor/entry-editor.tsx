@@ -18,6 +18,7 @@ import { DeleteEntryButton } from './delete-entry-button';
 import type { EntryFormState } from './entry-form-state';
 import { FeverSheet } from './fever-sheet';
 import { ChildField } from './fields/common-fields';
+import { DiaperKindButtons } from './forms/diaper-kind-buttons';
 import { EntryForm } from './forms/entry-form';
 import { describeIssue } from './issue-text';
 import { useEntryChild } from './use-entry-child';
@@ -97,7 +98,16 @@ export function EntryEditor({ originalEntry, changes, onChange }: EntryEditorPro
       subtitle={child?.displayName}
       glyph={ENTRY_GLYPHS[entry.type]}
       tone={entry.type}
-      saveLabel={isNew && entry.type === 'diaper' ? null : 'Save'}
+      renderSaveControls={
+        isNew && entry.type === 'diaper'
+          ? (submitForm) => (
+              <DiaperKindButtons
+                selectedKind={null}
+                onPress={(kind) => submitForm(() => saveChanges({ ...changes, kind }))}
+              />
+            )
+          : undefined
+      }
       hasUnsavedChanges={hasChanges}
       hasFieldErrors={issues.length > 0}
       onSave={() => saveChanges(changes)}
@@ -110,16 +120,8 @@ export function EntryEditor({ originalEntry, changes, onChange }: EntryEditorPro
         )
       }
     >
-      {(submitForm) => (
-        <>
-          <ChildField entry={entry} form={form} />
-          <EntryForm
-            entry={entry}
-            form={form}
-            onSaveDiaperKind={(kind) => submitForm(() => saveChanges({ ...changes, kind }))}
-          />
-        </>
-      )}
+      <ChildField entry={entry} form={form} />
+      <EntryForm entry={entry} form={form} />
     </FormSheet>
   );
 }

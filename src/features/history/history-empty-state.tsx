@@ -16,7 +16,7 @@ interface EmptyText {
 const EMPTY_TEXTS: Record<EntryType | 'all', EmptyText> = {
   all: {
     title: 'Nothing logged yet',
-    message: 'Everything you log will be here, day by day.',
+    message: 'What you log will be here, day by day.',
     action: 'Add a past entry',
   },
   nursing: {

@@ -58,5 +58,12 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
   card: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
-  input: { height: 58, borderRadius: RADIUS.small, textAlign: 'center' },
+  // The serif's baseline offset is applied as padding, so that it does not move the background.
+  input: {
+    height: 58,
+    top: 0,
+    paddingTop: SPACING.sm,
+    borderRadius: RADIUS.small,
+    textAlign: 'center',
+  },
 });

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { DiaperKind } from '@/domain/entry';
-
 import type { EntryFormProps } from '../entry-form-state';
 import { BottleForm } from './bottle-form';
 import { ContractionForm } from './contraction-form';
@@ -13,18 +11,14 @@ import { PumpForm } from './pump-form';
 import { SleepForm } from './sleep-form';
 import { TemperatureForm } from './temperature-form';
 
-export function EntryForm({
-  entry,
-  form,
-  onSaveDiaperKind,
-}: EntryFormProps & { onSaveDiaperKind: (kind: DiaperKind) => void }): ReactElement {
+export function EntryForm({ entry, form }: EntryFormProps): ReactElement {
   switch (entry.type) {
     case 'bottle':
       return <BottleForm entry={entry} form={form} />;
     case 'pump':
       return <PumpForm entry={entry} form={form} />;
     case 'diaper':
-      return <DiaperForm entry={entry} form={form} onSaveKind={onSaveDiaperKind} />;
+      return <DiaperForm entry={entry} form={form} />;
     case 'nursing':
       return <NursingForm entry={entry} form={form} />;
     case 'sleep':
