@@ -21,6 +21,9 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const DISPLAY_DURATION_MS = 8000;
+const MINIMUM_HEIGHT = 64;
+/** The bottom padding that lets the last control of a list scroll clear of the bar. */
+export const CONFIRMATION_BAR_CLEARANCE = MINIMUM_HEIGHT + SPACING.md;
 const GLYPHS = { success: IconCheck, information: IconInfoCircle, failure: IconAlertCircle };
 
 function isExpired({ kind, shownAt }: ShownConfirmation, now: number): boolean {
@@ -89,7 +92,7 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     bottom: SPACING.xs,
-    minHeight: 64,
+    minHeight: MINIMUM_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

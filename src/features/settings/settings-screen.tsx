@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CONFIRMATION_BAR_CLEARANCE } from '@/components/confirmation-bar';
 import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
@@ -47,5 +48,5 @@ export function SettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xl, paddingBottom: SPACING.xl },
+  content: { gap: SPACING.xl, paddingBottom: CONFIRMATION_BAR_CLEARANCE },
 });
