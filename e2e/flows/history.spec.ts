@@ -10,7 +10,9 @@ import { expect, test } from '../support/test';
 
 /** More than History keeps in memory, so that scrolling to the end drops the newest pages. */
 const BOTTLE_COUNT = 300;
-const SCROLL_STEP_PIXELS = 500;
+const SCROLL_STEP_PIXELS = 400;
+/** FlashList ignores scroll events for 100 ms after it has corrected its position. */
+const SCROLL_SETTLE_MS = 150;
 
 /** One bottle every 6 hours, whose amount in ml is its position in the list. */
 const bottles = Array.from({ length: BOTTLE_COUNT }, (_, index) =>
@@ -43,7 +45,8 @@ async function scrollToBottle(page: Page, lastAmountMl: number, direction: -1 | 
   await page.mouse.move(200, 400);
   while (!seenAmounts.has(lastAmountMl)) {
     await page.mouse.wheel(0, direction * SCROLL_STEP_PIXELS);
-    await page.waitForTimeout(150);
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     (await readVisibleAmounts(page)).forEach((amountMl) => seenAmounts.add(amountMl));
   }
   return seenAmounts;

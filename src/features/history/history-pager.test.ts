@@ -50,6 +50,17 @@ describe('createHistoryPager', () => {
     expect(getLoadedRange(pager)).toMatchObject({ newestDate: '2026-12-28', dayCount: 56 });
   });
 
+  it('drops a page and appends a page in separate updates', async () => {
+    const { pager } = await createLoadedPager();
+    await loadOlderPages(pager, 7);
+    const pageCounts: number[] = [];
+    pager.store.subscribe(({ pages }) => pageCounts.push(pages.length));
+
+    await pager.loadOlderPage();
+
+    expect(pageCounts).toEqual([7, 8]);
+  });
+
   it('refreshes the same days after deep scrolling', async () => {
     const { pager } = await createLoadedPager();
     await loadOlderPages(pager, 9);

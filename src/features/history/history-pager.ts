@@ -73,16 +73,20 @@ export function createHistoryPager(
     return { lastDate, pages: newPages };
   }
 
+  // FlashList 2.0.2 keeps its scroll position only when the item count changes. So the far page is
+  // dropped in an update of its own before the read, not exchanged for a page of the same size.
   async function appendOlderPage({ lastDate, pages }: PageWindow): Promise<PageWindow> {
     const olderDate = pages.at(-1)?.olderDate;
-    if (!olderDate) {
+    const [newestPage, ...olderPages] = pages;
+    if (!olderDate || !newestPage) {
       return { lastDate, pages };
     }
-    const newPages = [...pages, await readPage(olderDate)];
-    const [newestPage, ...remainingPages] = newPages;
-    return newestPage && newPages.length > MAXIMUM_PAGE_COUNT
-      ? { lastDate: newestPage.olderDate, pages: remainingPages }
-      : { lastDate, pages: newPages };
+    const keptWindow =
+      pages.length < MAXIMUM_PAGE_COUNT
+        ? { lastDate, pages }
+        : { lastDate: newestPage.olderDate, pages: olderPages };
+    store.setState(keptWindow);
+    return { ...keptWindow, pages: [...keptWindow.pages, await readPage(olderDate)] };
   }
 
   async function prependNewerPage({ lastDate, pages }: PageWindow): Promise<PageWindow> {
@@ -90,10 +94,12 @@ export function createHistoryPager(
     if (!newerDate) {
       return { lastDate, pages };
     }
+    const keptPages = pages.length < MAXIMUM_PAGE_COUNT ? pages : pages.slice(0, -1);
+    store.setState({ pages: keptPages });
     const page = await readNewerHistoryPage(database, { ...scope, now: clock.getNow() }, newerDate);
     return {
       lastDate: page.newerDate === null ? null : (page.days[0]?.date ?? lastDate),
-      pages: [page, ...pages].slice(0, MAXIMUM_PAGE_COUNT),
+      pages: [page, ...keptPages],
     };
   }
 
