@@ -1,4 +1,5 @@
 import type { StartRange } from '@/commands/import/start-range';
+import { preventBreaksAroundNumbers } from '@/components/line-breaks';
 import { getLocalDate } from '@/domain/calendar';
 import { VOLUME_RANGE_ML } from '@/domain/entry-validation';
 import type { Formatter } from '@/domain/format/formatter';
@@ -76,5 +77,7 @@ export function formatStartRange({ firstAt, lastAt }: StartRange, formatter: For
   const dates = new Set(
     [firstAt, lastAt].map((instant) => getLocalDate(instant, formatter.timeZone)),
   );
-  return [...dates].map((date) => formatter.formatDate(date, 'shortWithYear')).join(' – ');
+  return [...dates]
+    .map((date) => preventBreaksAroundNumbers(formatter.formatDate(date, 'shortWithYear')))
+    .join(' – ');
 }
