@@ -1,8 +1,7 @@
 import { yieldToEventLoop } from '../yield-to-event-loop';
 import { ImportRefusalError } from './import-refusal';
 import type { Table } from './table';
-import { type DateOrder, inferDateOrder } from './text/date-time';
-import { normalizeCharacters } from './text/keyword';
+import { type DateOrder, getDateSpelling, inferDateOrder } from './text/date-time';
 
 /** The first date of a table that reveals each order, and the first that reveals neither. */
 type DateExamples = Partial<Record<DateOrder | 'ambiguous', string>>;
@@ -27,13 +26,6 @@ async function findDateExamples({ format, columns, rows }: Table): Promise<DateE
   return examples;
 }
 
-/** Returns `text` without its values: "3/9/23 6:03 pm" and "14/11/23 12:15 am" give one result. */
-function getSpelling(text: string): string {
-  return normalizeCharacters(text)
-    .replace(/\d{1,2}/g, '0')
-    .replace(/[ap]/i, 'a');
-}
-
 function getRevealedOrder(fileName: string, examples: DateExamples) {
   const { 'day-first': dayFirstText, 'month-first': monthFirstText } = examples;
   if (dayFirstText !== undefined && monthFirstText !== undefined) {
@@ -45,11 +37,11 @@ function getRevealedOrder(fileName: string, examples: DateExamples) {
     });
   }
   if (dayFirstText !== undefined) {
-    return { order: 'day-first', spelling: getSpelling(dayFirstText) } as const;
+    return { order: 'day-first', spelling: getDateSpelling(dayFirstText) } as const;
   }
   return monthFirstText === undefined
     ? null
-    : ({ order: 'month-first', spelling: getSpelling(monthFirstText) } as const);
+    : ({ order: 'month-first', spelling: getDateSpelling(monthFirstText) } as const);
 }
 
 /**
@@ -70,7 +62,7 @@ export async function resolveDateOrders(
 
   function findImpliedOrder({ format }: Table, text: string): DateOrder | null {
     const [first, ...others] = revealedOrders.filter(
-      ({ spelling }) => spelling === getSpelling(text),
+      ({ spelling }) => spelling === getDateSpelling(text),
     );
     if (first) {
       return others.every(({ order }) => order === first.order) ? first.order : null;

@@ -29,6 +29,7 @@ describe('openImport', () => {
       { 'export.csv': createHuckleberryCsv(`${DIAPER_ROW}"never closed`, `${DIAPER_ROW}"ok"`) },
     ],
     ['truncated-file', { 'export.csv': `${CSV}Feed,2026-11-15 06:00,,,Formula,Bottle,9` }],
+    ['truncated-file', { 'sleep.csv': `${GLOW_CSV}11/14/2026 11:40:00 PM,11/15/2026 12:25` }],
     ['damaged-archive', { 'export.zip': ZIP.slice(0, -30) }],
     ['workbook', { 'export.xlsx': zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }) }],
     ['backup-file', { 'backup.json': '{"format":"newborn-backup","version":1}' }],

@@ -2,6 +2,7 @@ import { Columns } from './columns';
 import { type CsvRow, parseLeadingRows } from './csv-rows';
 import { IMPORT_FORMATS } from './formats/import-formats';
 import type { ImportFormat, TableLayout } from './import-format';
+import { getDateSpelling } from './text/date-time';
 import { convertToKeyword } from './text/keyword';
 import { isUnitName } from './text/quantity';
 
@@ -99,11 +100,30 @@ export function selectDataRows(rows: readonly CsvRow[], { headerRow }: TableHead
 }
 
 /** Returns whether the last row has fewer cells than both the format and the other rows allow. */
-export function hasIncompleteLastRow({ rows, columns, format }: Table): boolean {
+function lacksLastCells({ rows, columns, format }: Table): boolean {
   const cellCount = rows.at(-1)?.cells.length ?? Infinity;
   const expectedCellCount = columns.getWidth() - (format.omitsLastCell ? 1 : 0);
   return (
     cellCount < expectedCellCount &&
     rows.slice(0, -1).every(({ cells }) => cells.length > cellCount)
   );
+}
+
+/** Returns whether the last cell is only the start of a time, such as "12:25" of "12:25:00 AM". */
+function endsInsideTime({ rows, columns, format }: Table): boolean {
+  const lastCells = rows.at(-1)?.cells ?? [];
+  const index = lastCells.length - 1;
+  const isTimeColumn = format.dateColumns.some((name) => columns.findAll(name)[0]?.index === index);
+  const spelling = getDateSpelling(lastCells[index] ?? '');
+  const previousSpelling = getDateSpelling(rows.at(-2)?.cells[index]?.trim() ?? '');
+  return (
+    isTimeColumn &&
+    spelling !== '' &&
+    spelling !== previousSpelling &&
+    previousSpelling.startsWith(spelling)
+  );
+}
+
+export function hasIncompleteLastRow(table: Table): boolean {
+  return lacksLastCells(table) || endsInsideTime(table);
 }

@@ -140,6 +140,13 @@ export function inferDateOrder(text: string): DateOrder | 'ambiguous' | null {
   return second > 12 ? 'month-first' : 'ambiguous';
 }
 
+/** Returns `text` without its values: "3/9/23 6:03 pm" and "14/11/23 12:15 am" give one result. */
+export function getDateSpelling(text: string): string {
+  return normalizeCharacters(text)
+    .replace(/\d{1,2}/g, '0')
+    .replace(/[ap]/i, 'a');
+}
+
 /**
  * Converts `dateTime` to an instant. A time that occurs twice when clocks go back is its first
  * occurrence, unless that is before `earliestAt`; a time that clocks skip is moved forward. luxon
