@@ -20,6 +20,15 @@ export function getChildDisplayName(child: Child, children: readonly Child[]): s
   return `Baby ${children.findIndex(({ id }) => id === child.id) + 1}`;
 }
 
+/** Returns the name of the child with `childId`, or null when there is no other child to tell apart. */
+export function getDistinguishingName(
+  childId: string | null,
+  children: readonly Child[],
+): string | null {
+  const child = children.find(({ id }) => id === childId);
+  return child && children.length > 1 ? getChildDisplayName(child, children) : null;
+}
+
 /** Returns `children` in display order: creation order, with the id as the tie-breaker. */
 export function sortChildren(children: readonly Child[]): Child[] {
   return [...children].sort(

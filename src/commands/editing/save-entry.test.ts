@@ -25,7 +25,7 @@ describe('saveNewEntry', () => {
       entries: [createContraction()],
     });
     const template = createEntryTemplate('contraction', {
-      now: DEFAULT_NOW,
+      initialAt: DEFAULT_NOW,
       childId: null,
       lastBottleWithAmount: null,
       lastPumpWithAmount: null,

@@ -1,10 +1,15 @@
 import { CHILD_ID, createBottleFeed, createPumpSession } from '@test/factories';
-import { DEFAULT_NOW } from '@test/instants';
+import { DEFAULT_NOW, parseInstant } from '@test/instants';
 
-import { createEntryTemplate, getAddableEntryTypes, type TemplateSource } from './entry-template';
+import {
+  createEntryTemplate,
+  getAddableEntryTypes,
+  getInitialInstant,
+  type TemplateSource,
+} from './entry-template';
 
 const SOURCE: TemplateSource = {
-  now: DEFAULT_NOW,
+  initialAt: DEFAULT_NOW,
   childId: CHILD_ID,
   lastBottleWithAmount: createBottleFeed({ amountMl: 73.925, contents: 'formula', note: 'Slow' }),
   lastPumpWithAmount: createPumpSession({ leftMl: 70, rightMl: 50 }),
@@ -39,6 +44,24 @@ describe('createEntryTemplate', () => {
 
   it("returns null for a child's type without a child", () => {
     expect(createEntryTemplate('diaper', { ...SOURCE, childId: null })).toBeNull();
+  });
+});
+
+describe('getInitialInstant', () => {
+  it.each([
+    ['2026-12-19', '2026-12-19T12:00'],
+    ['2027-01-11', '2027-01-11T09:00'],
+    ['2027-02-30', '2027-01-11T09:00'],
+    ['1900-01-01', '2027-01-11T09:00'],
+    ['', '2027-01-11T09:00'],
+  ])('for "%s" at 2027-01-11T09:00 is %s', (dateText, expected) => {
+    const instant = getInitialInstant(
+      dateText,
+      parseInstant('2027-01-11T09:00'),
+      'America/New_York',
+    );
+
+    expect(instant).toBe(parseInstant(expected));
   });
 });
 

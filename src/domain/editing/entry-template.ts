@@ -1,4 +1,5 @@
-import { MS_PER_HOUR } from '../duration';
+import { isIsoDate } from '../calendar';
+import { MINUTES_PER_HOUR, MS_PER_HOUR } from '../duration';
 import {
   type BottleFeed,
   type ChildEntry,
@@ -7,13 +8,17 @@ import {
   type EntryType,
   type PumpSession,
 } from '../entry';
+import { INSTANT_RANGE } from '../entry-validation';
 import type { Stage } from '../profile';
+import { getWallClockInstant } from '../surfaces/medicine-reminder';
 
 /** The id of a template. Saving assigns a real one. */
 const TEMPLATE_ID = '';
+const NOON_MINUTE_OF_DAY = 12 * MINUTES_PER_HOUR;
 
 export interface TemplateSource {
-  now: number;
+  /** The time of the entry, or its end when it has a duration. */
+  initialAt: number;
   childId: string | null;
   lastBottleWithAmount: BottleFeed | null;
   lastPumpWithAmount: PumpSession | null;
@@ -23,6 +28,15 @@ export interface TemplateSource {
 
 export function isEntryTemplate({ id }: Entry): boolean {
   return id === TEMPLATE_ID;
+}
+
+/** Returns noon on `dateText`, or `now` when that is earlier or `dateText` is not a usable date. */
+export function getInitialInstant(dateText: string, now: number, timeZone: string): number {
+  if (!isIsoDate(dateText)) {
+    return now;
+  }
+  const noon = getWallClockInstant(dateText, NOON_MINUTE_OF_DAY, timeZone);
+  return noon < INSTANT_RANGE.minimum ? now : Math.min(noon, now);
 }
 
 function isChildEntryType(type: EntryType): type is ChildEntry['type'] {
@@ -39,15 +53,15 @@ export function getAddableEntryTypes(stage: Stage, hasChild: boolean): EntryType
 function createChildTemplate(
   type: ChildEntry['type'],
   childId: string,
-  { now, lastBottleWithAmount, medicineName }: TemplateSource,
+  { initialAt, lastBottleWithAmount, medicineName }: TemplateSource,
 ): ChildEntry {
-  const base = { id: TEMPLATE_ID, updatedAt: now, startAt: now, note: null, childId };
+  const base = { id: TEMPLATE_ID, updatedAt: initialAt, startAt: initialAt, note: null, childId };
   switch (type) {
     case 'nursing':
       return {
         ...base,
         type,
-        endAt: now,
+        endAt: initialAt,
         leftSeconds: 0,
         rightSeconds: 0,
         activeSide: 'none',
@@ -63,7 +77,7 @@ function createChildTemplate(
         contents: lastBottleWithAmount?.contents ?? null,
       };
     case 'sleep':
-      return { ...base, type, startAt: now - MS_PER_HOUR, endAt: now };
+      return { ...base, type, startAt: initialAt - MS_PER_HOUR, endAt: initialAt };
     case 'diaper':
       return { ...base, type, kind: 'wet', stoolColor: null };
     case 'growth':
@@ -77,13 +91,19 @@ function createChildTemplate(
 
 /** Returns the unsaved entry from which a new form starts, or null when `type` needs a child. */
 export function createEntryTemplate(type: EntryType, source: TemplateSource): Entry | null {
-  const { now, childId, lastPumpWithAmount } = source;
+  const { initialAt, childId, lastPumpWithAmount } = source;
   if (isChildEntryType(type)) {
     return childId === null ? null : createChildTemplate(type, childId, source);
   }
-  const base = { id: TEMPLATE_ID, updatedAt: now, startAt: now, note: null, childId: null };
+  const base = {
+    id: TEMPLATE_ID,
+    updatedAt: initialAt,
+    startAt: initialAt,
+    note: null,
+    childId: null,
+  };
   if (type === 'contraction') {
-    return { ...base, type, sessionId: TEMPLATE_ID, endAt: now };
+    return { ...base, type, sessionId: TEMPLATE_ID, endAt: initialAt };
   }
   return {
     ...base,

@@ -14,7 +14,7 @@ import { validateEntryChanges } from './validate-changes';
 
 function createTemplate(type: EntryType): Entry {
   return createEntryTemplate(type, {
-    now: DEFAULT_NOW,
+    initialAt: DEFAULT_NOW,
     childId: CHILD_ID,
     lastBottleWithAmount: null,
     lastPumpWithAmount: null,

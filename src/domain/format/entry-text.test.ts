@@ -1,5 +1,6 @@
 import {
   createBottleFeed,
+  createChild,
   createContraction,
   createDiaper,
   createGrowthMeasurement,
@@ -14,7 +15,7 @@ import { parseInstant } from '@test/instants';
 
 import type { Entry } from '../entry';
 import { getRegionalUnits } from '../units';
-import { describeEntry, joinTextParts } from './entry-text';
+import { describeEntry, describeEntryWrite, joinTextParts } from './entry-text';
 import { createFormatter } from './formatter';
 
 const formatter = createFormatter(DEFAULT_LOCALE_SETTINGS, getRegionalUnits('GB'));
@@ -69,6 +70,18 @@ describe('describeEntry', () => {
     const sleep = createSleep({ startAt, endAt: parseInstant('2026-11-01T01:10-05:00') });
 
     expect(describeEntry(sleep, formatter)).toBe('20 min');
+  });
+});
+
+describe('describeEntryWrite', () => {
+  const twins = [createChild(), createChild({ id: 'child-2', name: 'Eli' })];
+
+  it.each([
+    ['Bottle saved', createBottleFeed(), [createChild()]],
+    ['Bottle saved for Noa', createBottleFeed(), twins],
+    ['Pump saved', createPumpSession(), twins],
+  ])('describes a write as "%s"', (expected, entry, children) => {
+    expect(describeEntryWrite(entry, 'saved', children)).toBe(expected);
   });
 });
 

@@ -1,4 +1,5 @@
 import { getLocalDate } from '../calendar';
+import { type Child, getDistinguishingName } from '../child';
 import { MS_PER_SECOND } from '../duration';
 import type {
   BottleContents,
@@ -54,6 +55,12 @@ const IN_PROGRESS_TEXT = 'In progress';
 /** Joins the non-null `parts` with a middle dot. */
 export function joinTextParts(parts: readonly (string | null)[]): string {
   return parts.filter((part) => part !== null).join(' · ');
+}
+
+/** Returns "Bottle saved", or "Bottle saved for Noa" when the family has several `children`. */
+export function describeEntryWrite(entry: Entry, verb: string, children: readonly Child[]): string {
+  const name = getDistinguishingName(entry.childId, children);
+  return `${ENTRY_TYPE_LABELS[entry.type]} ${verb}${name === null ? '' : ` for ${name}`}`;
 }
 
 function describeNursing(feed: NursingFeed): string {

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { useFormatter } from '@/components/environment';
 import type { EntryChanges } from '@/domain/editing/entry-changes';
-import { createEntryTemplate } from '@/domain/editing/entry-template';
+import { createEntryTemplate, getInitialInstant } from '@/domain/editing/entry-template';
 import { ENTRY_TYPES } from '@/domain/entry';
 import { useServices } from '@/state/app-context';
 import {
@@ -15,12 +16,20 @@ import {
 import { EntryEditor } from './entry-editor';
 import { UnavailableSheet } from './unavailable-sheet';
 
-type NewEntryParameters = Partial<Record<'type' | 'childId' | 'medicineName', string | string[]>>;
+type NewEntryParameters = Partial<
+  Record<'type' | 'childId' | 'date' | 'medicineName', string | string[]>
+>;
+
+/** A missing or repeated parameter counts as empty. */
+function getParameterText(parameter: string | string[] | undefined): string {
+  return typeof parameter === 'string' ? parameter : '';
+}
 
 /** Without a `childId` parameter the entry is for the selected child. */
 export function NewEntrySheet(): ReactElement {
   const parameters: NewEntryParameters = useLocalSearchParams();
   const { clock } = useServices();
+  const { timeZone } = useFormatter();
   const [openedAt] = useState(clock.getNow);
   const [changes, setChanges] = useState<EntryChanges>({});
   const hasProfile = useAppState(({ profile }) => profile !== null);
@@ -37,11 +46,11 @@ export function NewEntrySheet(): ReactElement {
     );
   }
   const template = createEntryTemplate(type, {
-    now: openedAt,
+    initialAt: getInitialInstant(getParameterText(parameters.date), openedAt, timeZone),
     childId: child?.id ?? null,
     lastBottleWithAmount: activity?.lastBottleWithAmount ?? null,
     lastPumpWithAmount: activity?.lastPumpWithAmount ?? null,
-    medicineName: typeof parameters.medicineName === 'string' ? parameters.medicineName : '',
+    medicineName: getParameterText(parameters.medicineName),
   });
   if (!template) {
     const message =

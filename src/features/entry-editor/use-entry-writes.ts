@@ -9,11 +9,10 @@ import {
 } from '@/components/confirmation-context';
 import { useFormatter } from '@/components/environment';
 import { usePerformAction } from '@/components/use-perform-action';
-import { getChildDisplayName } from '@/domain/child';
 import type { EntryChanges } from '@/domain/editing/entry-changes';
 import { isEntryTemplate } from '@/domain/editing/entry-template';
 import type { Entry } from '@/domain/entry';
-import { describeEntry, ENTRY_TYPE_LABELS, joinTextParts } from '@/domain/format/entry-text';
+import { describeEntry, describeEntryWrite, joinTextParts } from '@/domain/format/entry-text';
 import { useRunCommand } from '@/state/app-context';
 import { useChildren } from '@/state/app-state-hooks';
 
@@ -31,18 +30,15 @@ export function useEntryWrites(): EntryWrites {
   const formatter = useFormatter();
   const children = useChildren();
 
-  function describeWrite(entry: Entry, verb: string): string {
-    const child = children.length > 1 && children.find(({ id }) => id === entry.childId);
-    const owner = child ? ` for ${getChildDisplayName(child, children)}` : '';
-    return `${ENTRY_TYPE_LABELS[entry.type]} ${verb}${owner}`;
-  }
-
   function createUndoAction(undo: () => Promise<Confirmation | void>): ConfirmationAction {
     return { label: 'Undo', onPress: () => performAction(undo, 'Couldn’t undo') };
   }
 
   function confirmSave(entry: Entry, actions: ConfirmationAction[]): void {
-    const message = joinTextParts([describeWrite(entry, 'saved'), describeEntry(entry, formatter)]);
+    const message = joinTextParts([
+      describeEntryWrite(entry, 'saved', children),
+      describeEntry(entry, formatter),
+    ]);
     showConfirmation({ message, tone: entry.type, actions });
   }
 
@@ -74,7 +70,7 @@ export function useEntryWrites(): EntryWrites {
   async function removeEntry({ id }: Entry): Promise<void> {
     const deletedEntry = await runCommand((context) => deleteEntry(context, id));
     showConfirmation({
-      message: describeWrite(deletedEntry, 'deleted'),
+      message: describeEntryWrite(deletedEntry, 'deleted', children),
       tone: deletedEntry.type,
       actions: [
         createUndoAction(() => runCommand((context) => restoreEntry(context, deletedEntry))),

@@ -5,13 +5,13 @@ import type { Confirmation, ConfirmationAction } from '@/components/confirmation
 import { useFormatter } from '@/components/environment';
 import { usePerformAction } from '@/components/use-perform-action';
 import type { BottleFeed, Diaper, Entry, PumpSession } from '@/domain/entry';
-import { describeEntry, ENTRY_TYPE_LABELS, joinTextParts } from '@/domain/format/entry-text';
+import { describeEntry, describeEntryWrite, joinTextParts } from '@/domain/format/entry-text';
 import { describeVolume } from '@/domain/newborn/home-text';
 import type { ChildTimer } from '@/domain/newborn/timer-prompts';
 import { useRunCommand } from '@/state/app-context';
+import { useChildren } from '@/state/app-state-hooks';
 
 import { openEditEntrySheet } from './routes';
-import { useDistinguishingName } from './use-distinguishing-name';
 
 interface LogConfirmations {
   describeLog: (entry: BottleFeed | PumpSession | Diaper) => Confirmation;
@@ -25,12 +25,7 @@ export function useLogConfirmations(): LogConfirmations {
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
   const formatter = useFormatter();
-  const getDistinguishingName = useDistinguishingName();
-
-  function describeWrite(entry: Entry, verb: string): string {
-    const name = getDistinguishingName(entry.childId);
-    return `${ENTRY_TYPE_LABELS[entry.type]} ${verb}${name === null ? '' : ` for ${name}`}`;
-  }
+  const children = useChildren();
 
   function createUndoAction(command: Command<unknown>): ConfirmationAction {
     async function undo(): Promise<void> {
@@ -42,7 +37,7 @@ export function useLogConfirmations(): LogConfirmations {
   return {
     describeLog: (entry) => ({
       message: joinTextParts([
-        describeWrite(entry, 'saved'),
+        describeEntryWrite(entry, 'saved', children),
         entry.type === 'diaper'
           ? describeEntry(entry, formatter)
           : describeVolume(entry, formatter),
@@ -54,7 +49,7 @@ export function useLogConfirmations(): LogConfirmations {
       ],
     }),
     describeStart: (timer, onAdjust) => ({
-      message: describeWrite(timer, 'started'),
+      message: describeEntryWrite(timer, 'started', children),
       tone: timer.type,
       actions: [
         { label: 'Adjust', onPress: onAdjust },
@@ -62,7 +57,10 @@ export function useLogConfirmations(): LogConfirmations {
       ],
     }),
     describeEnd: ({ timer, previousTimer }) => ({
-      message: joinTextParts([describeWrite(timer, 'saved'), describeEntry(timer, formatter)]),
+      message: joinTextParts([
+        describeEntryWrite(timer, 'saved', children),
+        describeEntry(timer, formatter),
+      ]),
       tone: timer.type,
       actions: [
         { label: 'Adjust', onPress: () => openEditEntrySheet(timer) },
@@ -70,7 +68,7 @@ export function useLogConfirmations(): LogConfirmations {
       ],
     }),
     describeDiscard: (deletedEntry) => ({
-      message: describeWrite(deletedEntry, 'discarded'),
+      message: describeEntryWrite(deletedEntry, 'discarded', children),
       tone: deletedEntry.type,
       actions: [createUndoAction((context) => restoreEntry(context, deletedEntry))],
     }),

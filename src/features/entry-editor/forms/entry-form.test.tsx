@@ -216,6 +216,15 @@ describe('the Growth form', () => {
     ]);
   });
 
+  it('starts at noon on the date in the link', async () => {
+    const app = await openNewForm('growth', { url: '/new-entry?type=growth&date=2026-12-19' });
+
+    await enterText('Weight', '3.2');
+    await pressControl('Save');
+
+    expect(await app.readEntries()).toMatchObject([{ startAt: parseInstant('2026-12-19T12:00') }]);
+  });
+
   it('takes pounds, ounces and inches', async () => {
     await openNewForm('growth', { profile: US_PROFILE });
 
