@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
+import { DialogWindow } from './dialog-window';
+import { Scrim } from './scrim';
 import { Text } from './text';
 
 interface DialogProps {
@@ -16,13 +19,18 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/**
- * A question at the bottom of the screen, visible while it is mounted. iOS presents one modal at a
- * time, so a dialog with several steps changes its content instead of mounting a second dialog.
- */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+/** A question at the bottom of the window, visible while it is mounted and its screen is focused. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  // The keyboard of a form beneath would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  if (!isFocused) {
+    return null;
+  }
   const cardStyle = {
     backgroundColor: colors.background,
     borderColor: colors.border,
@@ -30,20 +38,8 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
     marginBottom: Math.max(insets.bottom, SPACING.sm),
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onDismiss}
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
-      />
+    <DialogWindow label={title} onRequestClose={onDismiss}>
+      <Scrim onPress={onDismiss} />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View onAccessibilityEscape={onDismiss} style={[styles.card, cardStyle]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -57,12 +53,11 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, pointerEvents: 'auto' },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   card: {
     flexShrink: 1,

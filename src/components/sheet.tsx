@@ -1,6 +1,6 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/theme/colors';
@@ -8,10 +8,12 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { ConfirmationBar } from './confirmation-bar';
+import { FormScrollView } from './form-scroll-view';
 import type { Glyph } from './icon';
 import { IconBadge } from './icon-badge';
 import { IconButton } from './icon-button';
 import { closeScreen } from './navigation';
+import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
 import { useKeyboardHeight } from './use-keyboard-height';
 
@@ -41,8 +43,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardHeight();
-  // UIKit adds the bottom inset to a sheet's height by itself.
-  const bottomPadding = Platform.OS === 'ios' || keyboardHeight > 0 ? 0 : insets.bottom;
+  // UIKit adds the bottom inset to a sheet's height. Android's keyboard height excludes that inset.
+  const bottomPadding = Platform.OS === 'ios' ? 0 : insets.bottom;
   const reservedBottomHeight = Math.max(keyboardHeight, insets.bottom - bottomPadding);
   const isTitleLong = title.length > (headerAction ? 8 : 12);
   const sheetStyle = {
@@ -51,36 +53,35 @@ export function Sheet({
     maxHeight: windowHeight - insets.top - SPACING.xl - reservedBottomHeight,
     paddingBottom: bottomPadding + SPACING.md,
   };
-  return (
-    <View style={[styles.sheet, sheetStyle]}>
-      <View collapsable={false} style={styles.header}>
-        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
-        {glyph && <IconBadge glyph={glyph} tone={tone} size={48} />}
-        <View style={styles.titles}>
-          <Text role="heading" variant={isTitleLong ? 'heading' : 'title'} maximumScale={1.2}>
-            {title}
+  const header = (
+    <View collapsable={false} style={styles.header}>
+      <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+      {glyph && <IconBadge glyph={glyph} tone={tone} size={48} />}
+      <View style={styles.titles}>
+        <Text role="heading" variant={isTitleLong ? 'heading' : 'title'} maximumScale={1.2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted" maximumScale={1.4}>
+            {subtitle}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted" maximumScale={1.4}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {headerAction}
-        <IconButton label="Close" glyph={IconX} onPress={closeScreen} />
+        )}
       </View>
+      {headerAction}
+      <IconButton label="Close" glyph={IconX} onPress={closeScreen} />
+    </View>
+  );
+  return (
+    <SheetFrame style={[styles.sheet, sheetStyle]} keyboardHeight={keyboardHeight} header={header}>
+      {/* On iOS a scroll view that flattening moves up to the sheet is resized to fill it. */}
       <View collapsable={false} style={styles.body}>
-        <ScrollView
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView isKeyboardVisible={keyboardHeight > 0} contentStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         <ConfirmationBar showsOnlyFailures />
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
-    </View>
+    </SheetFrame>
   );
 }
 

@@ -7,17 +7,11 @@ import {
 } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { SHEET_ROUTE_OPTIONS } from '@/components/sheet-frame';
 import { useAppState } from '@/state/app-state-hooks';
-import { RADIUS } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
-  presentation: 'formSheet',
-  sheetAllowedDetents: 'fitToContents',
-  sheetCornerRadius: RADIUS.sheet,
-};
 
 export function RootStack(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -33,7 +27,7 @@ export function RootStack(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
       <Stack
         screenOptions={({ route }) =>
-          route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+          route.name.startsWith('(sheets)/') ? SHEET_ROUTE_OPTIONS : SCREEN_OPTIONS
         }
       >
         <Stack.Protected guard={hasProfile}>
