@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -8,6 +9,9 @@ import {
 import { TOUCH_TARGET_SIZE } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 import { getTextStyle, type TextVariant } from '@/theme/typography';
+
+/** A hexadecimal alpha. iOS makes the highlight translucent by itself; Android paints it as given. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '4D' : 'FF';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -30,7 +34,9 @@ export function TextInput({
       allowFontScaling={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      selectionColor={`${colors.accent}${SELECTION_ALPHA}`}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       style={[styles.input, textStyle, { color: colors.text }, style]}
       {...props}
     />
