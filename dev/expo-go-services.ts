@@ -8,12 +8,12 @@ import { NATIVE_FILE_LIBRARIES } from '@/platform/native-file-libraries';
 
 import type { HostServices } from './browser-services';
 
-/** Expo Go lacks react-native-share, so each file gets a share sheet of its own. */
-async function shareUrisInSequence(uris: string[]): Promise<'shared'> {
+/** Expo Go lacks react-native-share, so each file gets a share sheet of its own, without a result. */
+async function shareUrisInSequence(uris: string[]): Promise<'unknown'> {
   for (const uri of uris) {
     await shareAsync(uri);
   }
-  return 'shared';
+  return 'unknown';
 }
 
 export function createExpoGoServices(): HostServices {
@@ -21,6 +21,6 @@ export function createExpoGoServices(): HostServices {
     systemAppearance: nativeAppearance,
     DateTimePicker: NativeDateTimePicker,
     fileSharer: createFileSharer({ ...NATIVE_FILE_LIBRARIES, shareUris: shareUrisInSequence }),
-    filePicker: createFilePicker(NATIVE_FILE_LIBRARIES.pickFiles),
+    filePicker: createFilePicker(NATIVE_FILE_LIBRARIES),
   };
 }

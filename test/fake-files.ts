@@ -1,15 +1,21 @@
-import type { FilePicker, FileSharer, OutgoingFile, PickedFile } from '@/services/files';
+import type {
+  FilePicker,
+  FileSharer,
+  OutgoingFile,
+  PickedFile,
+  ShareOutcome,
+} from '@/services/files';
 
 export interface FakeFileSharer extends FileSharer {
   /** One item per share sheet. */
   sharedFileSets: (readonly OutgoingFile[])[];
   sharedTexts: string[];
   sharedPdfs: { fileName: string; html: string }[];
-  outcome: 'shared' | 'cancelled' | 'failed';
+  outcome: ShareOutcome | 'failed';
 }
 
 export function createFakeFileSharer(): FakeFileSharer {
-  function getOutcome(): 'shared' | 'cancelled' {
+  function getOutcome(): ShareOutcome {
     if (sharer.outcome === 'failed') {
       throw new Error('the fake share sheet is set to fail');
     }

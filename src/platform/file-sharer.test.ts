@@ -3,7 +3,7 @@ import { createFileSharer, type FileSharerLibraries } from './file-sharer';
 function createLibraries(): jest.Mocked<FileSharerLibraries> {
   return {
     writeSharedFile: jest.fn((fileName, _content) => `file:///cache/${fileName}`),
-    deleteShareDirectory: jest.fn(),
+    deleteTemporaryFiles: jest.fn(),
     printToPdf: jest.fn(async (_html) => Uint8Array.of(37, 80)),
     shareUris: jest.fn(async (_uris, _mimeType) => 'shared' as const),
     shareMessage: jest.fn(),
@@ -31,6 +31,14 @@ describe('createFileSharer', () => {
 
     await expect(createFileSharer(libraries).shareFiles(FILES)).rejects.toThrow('disk full');
     expect(libraries.shareUris).not.toHaveBeenCalled();
+  });
+
+  it('keeps characters that java.net.URI rejects out of a file name', async () => {
+    const libraries = createLibraries();
+
+    await createFileSharer(libraries).sharePdf('Noa [A] ^{1}.pdf', '<p></p>');
+
+    expect(libraries.writeSharedFile).toHaveBeenCalledWith('Noa-A-1-.pdf', expect.anything());
   });
 
   it('keeps path and URI characters out of a file name', async () => {

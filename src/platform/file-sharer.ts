@@ -1,17 +1,17 @@
-import type { FileSharer } from '@/services/files';
+import type { FileSharer, ShareOutcome } from '@/services/files';
 
 export interface FileSharerLibraries {
-  /** Writes `content` to `fileName` in the share directory and returns the file's URI. */
+  /** Writes `content` to `fileName` in the cache directory and returns the file's URI. */
   writeSharedFile: (fileName: string, content: string | Uint8Array) => string;
-  deleteShareDirectory: () => void;
+  deleteTemporaryFiles: () => void;
   printToPdf: (html: string) => Promise<Uint8Array>;
-  shareUris: (uris: string[], mimeType: string) => Promise<'shared' | 'cancelled'>;
+  shareUris: (uris: string[], mimeType: string) => Promise<ShareOutcome>;
   shareMessage: (message: string) => Promise<unknown>;
 }
 
 /** A file name can contain a child's name, which must not be read as a path or URI syntax. */
 function sanitizeFileName(fileName: string): string {
-  return fileName.replace(/[\s/\\:*?"<>|#%]+/g, '-');
+  return fileName.replace(/[\s/\\:*?"<>|#%[\]{}^`]+/g, '-');
 }
 
 export function createFileSharer(libraries: FileSharerLibraries): FileSharer {
@@ -30,6 +30,6 @@ export function createFileSharer(libraries: FileSharerLibraries): FileSharer {
       const uri = libraries.writeSharedFile(sanitizeFileName(fileName), pdfBytes);
       await libraries.shareUris([uri], 'application/pdf');
     },
-    deleteSharedFiles: async () => libraries.deleteShareDirectory(),
+    deleteSharedFiles: async () => libraries.deleteTemporaryFiles(),
   };
 }

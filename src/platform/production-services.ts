@@ -3,6 +3,7 @@ import * as expoLocalization from 'expo-localization';
 import { Platform } from 'react-native';
 import NativeShare from 'react-native-share';
 
+import type { ShareOutcome } from '@/services/files';
 import type { Services } from '@/services/services';
 
 import { createRandomId } from './create-random-id';
@@ -14,12 +15,13 @@ import { nativeAppearance } from './native-appearance';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { NATIVE_FILE_LIBRARIES } from './native-file-libraries';
 import { createPrivateSqliteDriver } from './private-sqlite-driver';
+import { getShareOutcome } from './share-outcome';
 import { createNativeSurfaceServices } from './surfaces/native-surface-services';
 import { createSystemClock } from './system-clock';
 
-async function shareUris(urls: string[], type: string): Promise<'shared' | 'cancelled'> {
+async function shareUris(urls: string[], type: string): Promise<ShareOutcome> {
   const { success } = await NativeShare.open({ urls, type, failOnCancel: false });
-  return success ? 'shared' : 'cancelled';
+  return getShareOutcome(success, Platform.OS);
 }
 
 export function createProductionServices(): Services {
@@ -32,7 +34,7 @@ export function createProductionServices(): Services {
     sqliteDriver: createPrivateSqliteDriver(),
     DateTimePicker: NativeDateTimePicker,
     fileSharer: createFileSharer({ ...NATIVE_FILE_LIBRARIES, shareUris }),
-    filePicker: createFilePicker(NATIVE_FILE_LIBRARIES.pickFiles),
+    filePicker: createFilePicker(NATIVE_FILE_LIBRARIES),
     storeBilling: createExpoIapStoreBilling(expoIap, Platform.OS, clock),
     ...createNativeSurfaceServices(clock),
   };

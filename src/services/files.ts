@@ -5,13 +5,16 @@ export interface OutgoingFile {
   text: string;
 }
 
+/** `unknown` means that the share sheet closed and the system did not report whether it was used. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+
 export interface FileSharer {
   /** Writes `files` to the cache directory and offers them in one system share sheet. */
-  shareFiles: (files: readonly OutgoingFile[]) => Promise<'shared' | 'cancelled'>;
+  shareFiles: (files: readonly OutgoingFile[]) => Promise<ShareOutcome>;
   shareText: (text: string) => Promise<void>;
   /** Prints `html` to a PDF in the cache directory and offers it in the system share sheet. */
   sharePdf: (fileName: string, html: string) => Promise<void>;
-  /** Deletes every file that an earlier share wrote. */
+  /** Deletes every file that an earlier share wrote, and the copies of picked files. */
   deleteSharedFiles: () => Promise<void>;
 }
 
