@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { StoredData } from '@dev/stored-data';
-import { DEFAULT_NOW } from '@test/instants';
+import { DEFAULT_NOW, parseInstant } from '@test/instants';
 
 type Name = string | RegExp;
 type ControlRole = 'button' | 'radio' | 'tab' | 'switch' | 'checkbox' | 'link';
@@ -51,6 +51,14 @@ export async function relaunchApp(page: Page): Promise<void> {
 export async function advanceTime(page: Page, durationMs: number): Promise<void> {
   const now = await page.evaluate(() => Date.now());
   await page.clock.setSystemTime(now + durationMs);
+}
+
+/**
+ * Holds the app's clock at the local time `text`, also across a relaunch, so that durations are
+ * exact. The double-tap guard then ignores a second press of a control until the next call.
+ */
+export async function freezeClock(page: Page, text: string): Promise<void> {
+  await page.clock.setFixedTime(parseInstant(text));
 }
 
 /** Returns the last visible match, which is in the dialog or sheet in front when there is one. */
