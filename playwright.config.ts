@@ -23,6 +23,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 1_800_000 },
   ],
   webServer: runningPreviewUrl
     ? undefined
