@@ -5,6 +5,7 @@ import { createBackupFile } from '@/commands/backup/create-backup';
 import { updateProfile } from '@/commands/update-profile';
 import { Button } from '@/components/button';
 import { useNowEachMinute } from '@/components/clock-hooks';
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import type { Confirmation } from '@/components/confirmation-context';
 import { useFormatter } from '@/components/environment';
 import { ProgressBar } from '@/components/progress-bar';
@@ -25,16 +26,25 @@ export function BackupScreen(): ReactElement {
   const now = useNowEachMinute();
   const { lastBackupAt } = useProfile();
   const [progress, setProgress] = useState<number | null>(null);
+  const [unconfirmedBackupAt, setUnconfirmedBackupAt] = useState<number | null>(null);
+
+  async function recordBackup(backupAt: number): Promise<Confirmation> {
+    await runCommand((context) => updateProfile(context, { lastBackupAt: backupAt }));
+    return { message: 'Backup shared' };
+  }
 
   async function shareBackup(): Promise<Confirmation | void> {
-    const changes = { lastBackupAt: clock.getNow() };
+    const backupAt = clock.getNow();
     setProgress(0);
     const file = await runCommand((context) => createBackupFile(context, setProgress)).finally(() =>
       setProgress(null),
     );
-    if ((await fileSharer.shareFiles([file])) === 'shared') {
-      await runCommand((context) => updateProfile(context, changes));
-      return { message: 'Backup shared' };
+    const outcome = await fileSharer.shareFiles([file]);
+    if (outcome === 'shared') {
+      return recordBackup(backupAt);
+    }
+    if (outcome === 'unknown') {
+      setUnconfirmedBackupAt(backupAt);
     }
   }
 
@@ -64,6 +74,19 @@ export function BackupScreen(): ReactElement {
       message="A new phone needs this file to get your entries, so keep it somewhere other than this phone. Your partner can open it too, to combine what you both logged. Anyone with the file can read it."
     >
       {progress !== null && <ProgressBar label="Preparing your backup" fraction={progress} />}
+      {unconfirmedBackupAt !== null && (
+        <ConfirmDialog
+          title="Did you save or send the backup?"
+          confirmLabel="Yes"
+          cancelLabel="Not yet"
+          isDestructive={false}
+          onConfirm={() => {
+            setUnconfirmedBackupAt(null);
+            performAction(() => recordBackup(unconfirmedBackupAt));
+          }}
+          onCancel={() => setUnconfirmedBackupAt(null)}
+        />
+      )}
     </StatusScreen>
   );
 }

@@ -48,6 +48,19 @@ describe('making a backup', () => {
     expect(screen.getByText('Today, 2:05 PM')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Yes', 'Today, 2:05 PM'],
+    ['Not yet', 'Never'],
+  ])('follows the answer "%s" when the share outcome is unknown', async (answer, expectedText) => {
+    const app = await renderApp({ ...createNewbornData([bottle]), url: '/backup' });
+    app.services.fileSharer.outcome = 'unknown';
+
+    await pressControl('Save or send a backup');
+    await pressControl(answer);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('does not count a cancelled share as a backup', async () => {
     const app = await renderApp({ ...createNewbornData([bottle]), url: '/backup' });
     app.services.fileSharer.outcome = 'cancelled';
