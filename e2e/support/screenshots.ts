@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { findAccessibilityProblems } from './accessibility';
 
 const DEVICES = {
   small: { width: 375, height: 667, insets: { top: 20, bottom: 0 } },
@@ -26,7 +28,7 @@ async function waitForCanvases(page: Page): Promise<void> {
   }
 }
 
-/** Saves the current screen in both themes on each device as `NAME.DEVICE.THEME.png`. */
+/** Saves and checks the current screen in both themes on each device, as `NAME.DEVICE.THEME.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const deviceName of deviceNames) {
     await emulateDevice(page, deviceName);
@@ -34,9 +36,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await waitForCanvases(page);
-      await page.screenshot({
-        path: `${outputDirectory}/${name}.${deviceName}.${colorScheme}.png`,
-      });
+      const fileName = `${name}.${deviceName}.${colorScheme}.png`;
+      await page.screenshot({ path: `${outputDirectory}/${fileName}` });
+      expect.soft(await findAccessibilityProblems(page), fileName).toEqual([]);
     }
   }
 }
