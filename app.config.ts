@@ -93,6 +93,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/without-push.ts',
     './plugins/without-android-backup.ts',
+    './plugins/with-ios-source-map.ts',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

@@ -94,6 +94,12 @@ describe('the iOS project', () => {
     },
   );
 
+  it('writes the source map of a release build to a file', () => {
+    expect(readOutput('ios/Newborn.xcodeproj/project.pbxproj')).toContain(
+      'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";',
+    );
+  });
+
   it.each(['Newborn', 'ExpoWidgetsTarget'])(
     'gives %s the App Group and no other entitlement',
     (target) => {
