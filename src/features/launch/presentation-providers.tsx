@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
@@ -48,6 +49,7 @@ export function PresentationProviders({
     <ThemeContext value={theme}>
       <EnvironmentContext value={environment}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
+        <NavigationBar style="auto" />
         <ConfirmationProvider>{children}</ConfirmationProvider>
       </EnvironmentContext>
     </ThemeContext>
