@@ -1,4 +1,4 @@
-import { type ReactElement, useId, useState } from 'react';
+import { memo, type ReactElement, useId, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -55,7 +55,7 @@ interface SceneProps {
 }
 
 /** The sky-and-hills illustration. It fills its parent, behind the siblings that follow it. */
-export function Scene({
+export const Scene = memo(function Scene({
   variant,
   composition = 'centered',
   groundColor,
@@ -129,7 +129,7 @@ export function Scene({
       {groundColor && <View style={[styles.seam, { backgroundColor: colors[groundColor] }]} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -1,6 +1,6 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/components/clock-hooks';
@@ -11,7 +11,7 @@ import { formatChildAge } from '@/domain/newborn/child-age';
 import { useChildren } from '@/state/app-state-hooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 
-export function HomeHeader({ child }: { child: Child }): ReactElement {
+export const HomeHeader = memo(function HomeHeader({ child }: { child: Child }): ReactElement {
   const children = useChildren();
   const today = useToday();
   return (
@@ -33,7 +33,7 @@ export function HomeHeader({ child }: { child: Child }): ReactElement {
       <IconButton label="Add entry" glyph={IconPlus} onPress={() => router.push('/add-entry')} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
