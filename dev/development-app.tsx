@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { AppRoot } from '@/app-root';
 
 import { createDevelopmentServices } from './development-services';
+import { createFaultySqliteDriver } from './fakes/faulty-sqlite-driver';
 import { loadScenario } from './load-scenario';
 import { consumePreviewOption } from './preview-options';
 
@@ -12,7 +13,14 @@ export async function createDevelopmentApp(): Promise<ComponentType> {
   if (scenarioName !== undefined) {
     await loadScenario(scenarioName, services);
   }
+  const storageFault = consumePreviewOption('storage');
+  const sqliteDriver = createFaultySqliteDriver(services.sqliteDriver, {
+    failOpen: storageFault === 'unavailable',
+    failReads: false,
+    failWrites: storageFault === 'full',
+  });
+  const appServices = { ...services, sqliteDriver };
   return function DevelopmentApp(): ReactElement {
-    return <AppRoot services={services} />;
+    return <AppRoot services={appServices} />;
   };
 }
