@@ -13,6 +13,8 @@ import { observeQuery } from './live-query';
 export interface AppState extends AppData {
   /** Follows `profile.selectedChildId`, except that a link can change it without a write. */
   selectedChildId: string | null;
+  /** True once a link has chosen a screen, after which the launch must not choose another. */
+  hasOpenedLink: boolean;
   localeSettings: LocaleSettings;
   /** The error of the latest read, or null. While it is set, the other fields may be stale. */
   readError: unknown;
@@ -57,6 +59,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
     currentSession: null,
     contractions: [],
     selectedChildId: null,
+    hasOpenedLink: false,
     localeSettings: localization.getSettings(),
     readError: null,
   }));

@@ -52,6 +52,7 @@ export function ChildSheet(): ReactElement {
       hasUnsavedChanges={
         values.name !== initialValues.name || values.birthDate !== initialValues.birthDate
       }
+      hasFieldErrors={issues.length > 0}
       onSave={saveChild}
       renderHeaderAction={(submitForm) =>
         child && (

@@ -20,7 +20,7 @@ function describeEntries(entryCount: number | null): string {
     return 'They have no entries.';
   }
   return entryCount === 1
-    ? 'Their 1 entry is deleted too.'
+    ? 'Their only entry is deleted too.'
     : `Their ${entryCount} entries are deleted too.`;
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { resumeSession } from '@/commands/labor/hospital';
 import { Button } from '@/components/button';
+import { HomeRedirect } from '@/components/home-redirect';
 import { Scene } from '@/components/scene';
 import { Screen } from '@/components/screen';
 import { BackButton } from '@/components/screen-header';
@@ -14,7 +15,6 @@ import { useRunCommand } from '@/state/app-context';
 import { useAppState } from '@/state/app-state-hooks';
 import { SCREEN_MARGIN, SPACING } from '@/theme/spacing';
 
-import { HomeRedirect } from './home-redirect';
 import { SessionSummaryCard } from './session-summary-card';
 
 const MINIMUM_SCENE_HEIGHT = 150;

@@ -41,9 +41,23 @@ describe('launching', () => {
     expect(screen.queryByText('Started', { includeHiddenElements: true })).toBeNull();
   });
 
-  it('does not override a widget link to an older child', async () => {
+  it('opens the timer while an older child is selected', async () => {
     await renderApp({
       ...activeData,
+      profile: { ...activeData.profile, selectedChildId: CHILD_ID },
+      children: [createChild()],
+    });
+
+    expect(getButton('Started')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the pregnancy', null],
+    ['that child', CHILD_ID],
+  ])('follows a widget link to an older child while %s is selected', async (_, selectedChildId) => {
+    await renderApp({
+      ...activeData,
+      profile: { ...activeData.profile, selectedChildId },
       children: [createChild()],
       configureServices: ({ linkSource }) =>
         linkSource.emitLink(`newborn://child?childId=${CHILD_ID}`),
@@ -186,6 +200,16 @@ describe('"When to call"', () => {
 
     expect(screen.getByText(/^Enter the full number in digits/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('Labor ward');
+  });
+
+  it('clears the error once the number is corrected', async () => {
+    await renderApp({ ...activeData, url: '/care-provider-number' });
+    await enterText('Phone number', 'Labor ward');
+    await pressControl('Save');
+
+    await enterText('Phone number', '(212) 555-0142');
+
+    expect(screen.queryByText(/^(Enter the full number|Not saved yet)/)).toBeNull();
   });
 
   it('removes the number when the field is emptied', async () => {

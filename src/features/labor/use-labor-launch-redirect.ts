@@ -6,7 +6,7 @@ import { useRuntime } from '@/state/app-context';
 
 /**
  * Opens the timer or the Hospital screen above Home when the app launches during a session. It runs
- * once, and does nothing when a link has chosen another screen or a child's Home.
+ * once, and does nothing after a link. A link that arrives later closes the screen that it opened.
  */
 export function useLaborLaunchRedirect(): void {
   const { store } = useRuntime();
@@ -15,9 +15,8 @@ export function useLaborLaunchRedirect(): void {
   const isLaunchSettled = useDeferredValue(true, false);
 
   const openSessionScreen = useEffectEvent(() => {
-    const { currentSession, contractions, profile, selectedChildId } = store.getState();
-    const hasLinkNavigated = pathname !== '/' || selectedChildId !== profile?.selectedChildId;
-    if (hasLinkNavigated || !currentSession || profile.stage === 'newborn') {
+    const { currentSession, contractions, profile, hasOpenedLink } = store.getState();
+    if (hasOpenedLink || pathname !== '/' || !currentSession || profile?.stage === 'newborn') {
       return;
     }
     if (!isSessionEmpty(currentSession, contractions)) {

@@ -1,9 +1,8 @@
 import { deleteEntry, restoreEntry } from '@/commands/entries';
-import type { Command } from '@/commands/command-runner';
 import type { EndedTimer } from '@/commands/newborn/open-timers';
 import type { Confirmation, ConfirmationAction } from '@/components/confirmation-context';
 import { useFormatter } from '@/components/environment';
-import { usePerformAction } from '@/components/use-perform-action';
+import { useUndoAction } from '@/components/use-undo-action';
 import type { BottleFeed, Diaper, Entry, PumpSession } from '@/domain/entry';
 import { describeEntry, describeEntryWrite, joinTextParts } from '@/domain/format/entry-text';
 import { describeVolume } from '@/domain/newborn/home-text';
@@ -23,15 +22,16 @@ interface LogConfirmations {
 /** Returns the functions that build the confirmation, with Adjust and Undo, of a committed write. */
 export function useLogConfirmations(): LogConfirmations {
   const runCommand = useRunCommand();
-  const performAction = usePerformAction();
+  const createUndoAction = useUndoAction();
   const formatter = useFormatter();
   const children = useChildren();
 
-  function createUndoAction(command: Command<unknown>): ConfirmationAction {
-    async function undo(): Promise<void> {
-      await runCommand(command);
-    }
-    return { label: 'Undo', onPress: () => performAction(undo, 'Couldn’t undo') };
+  function createDeleteAction({ id }: Entry): ConfirmationAction {
+    return createUndoAction(() => runCommand((context) => deleteEntry(context, id)));
+  }
+
+  function createRestoreAction(entry: Entry): ConfirmationAction {
+    return createUndoAction(() => runCommand((context) => restoreEntry(context, entry)));
   }
 
   return {
@@ -45,16 +45,13 @@ export function useLogConfirmations(): LogConfirmations {
       tone: entry.type,
       actions: [
         { label: 'Adjust', onPress: () => openEditEntrySheet(entry) },
-        createUndoAction((context) => deleteEntry(context, entry.id)),
+        createDeleteAction(entry),
       ],
     }),
     describeStart: (timer, onAdjust) => ({
       message: describeEntryWrite(timer, 'started', children),
       tone: timer.type,
-      actions: [
-        { label: 'Adjust', onPress: onAdjust },
-        createUndoAction((context) => deleteEntry(context, timer.id)),
-      ],
+      actions: [{ label: 'Adjust', onPress: onAdjust }, createDeleteAction(timer)],
     }),
     describeEnd: ({ timer, previousTimer }) => ({
       message: joinTextParts([
@@ -64,13 +61,13 @@ export function useLogConfirmations(): LogConfirmations {
       tone: timer.type,
       actions: [
         { label: 'Adjust', onPress: () => openEditEntrySheet(timer) },
-        createUndoAction((context) => restoreEntry(context, previousTimer)),
+        createRestoreAction(previousTimer),
       ],
     }),
     describeDiscard: (deletedEntry) => ({
       message: describeEntryWrite(deletedEntry, 'discarded', children),
       tone: deletedEntry.type,
-      actions: [createUndoAction((context) => restoreEntry(context, deletedEntry))],
+      actions: [createRestoreAction(deletedEntry)],
     }),
   };
 }

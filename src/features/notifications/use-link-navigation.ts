@@ -49,6 +49,7 @@ export function useLinkNavigation(): void {
     if (state.profile === null) {
       return;
     }
+    store.setState({ hasOpenedLink: true });
     const destination = getLinkDestination(parseAppLink(url), state);
     if (!router.canDismiss()) {
       openFromTabs(destination);

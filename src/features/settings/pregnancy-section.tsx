@@ -13,6 +13,7 @@ import { PressableRow, Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { SegmentedControl } from '@/components/segmented-control';
 import { usePerformAction } from '@/components/use-perform-action';
+import { useUndoAction } from '@/components/use-undo-action';
 import { LABOR_PATTERNS } from '@/domain/contraction-session';
 import { describePattern, PATTERN_LABELS } from '@/domain/labor/labor-text';
 import { getCurrentDueDate } from '@/domain/pregnancy';
@@ -26,15 +27,14 @@ import { StageRow } from './stage-row';
 export function PregnancySection(): ReactElement {
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
+  const createUndoAction = useUndoAction();
   const { formatDate } = useFormatter();
   const profile = useProfile();
   const dueDate = getCurrentDueDate(profile);
 
-  function resumeUpdates(): void {
+  function resumeUpdates(): Promise<unknown> {
     const changes = { stage: 'pregnancy', dueDate, selectedChildId: null } as const;
-    performAction(async () => {
-      await runCommand((context) => updateProfile(context, changes));
-    });
+    return runCommand((context) => updateProfile(context, changes));
   }
 
   async function stopUpdates(): Promise<Confirmation> {
@@ -43,7 +43,7 @@ export function PregnancySection(): ReactElement {
     return {
       kind: 'information',
       message: 'Updates are off. Your entries are kept.',
-      actions: [{ label: 'Undo', onPress: resumeUpdates }],
+      actions: [createUndoAction(resumeUpdates)],
     };
   }
 

@@ -94,6 +94,15 @@ describe('pregnancy and labor', () => {
     expect(app.getRuntime().store.getState().currentSession).toBeNull();
   });
 
+  it('opens the timer when the stage changes from newborn to labor', async () => {
+    await openSettings(createNewbornData([]));
+
+    await pressControl('Stage, Newborn');
+    await pressControl('Labor', 'radio');
+
+    expect(await findControl('Started')).toBeOnTheScreen();
+  });
+
   it('keeps an older child one tap from a new pregnancy', async () => {
     await openSettings(createNewbornData([]));
     await pressControl('Add a pregnancy');

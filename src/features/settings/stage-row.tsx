@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { enterLaborStage } from '@/commands/labor/labor-stage';
 import { changeStage } from '@/commands/stage';
 import { Button } from '@/components/button';
 import { ChoiceGroup, createChoices } from '@/components/choice-group';
@@ -26,10 +27,15 @@ export function StageRow(): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isStopped = stage === 'pregnancy' && dueDate === null;
 
+  async function openTimerInLabor(): Promise<void> {
+    await runCommand(enterLaborStage);
+    router.navigate('/timer');
+  }
+
   function selectStage(nextStage: Stage): void {
     setIsDialogOpen(false);
     if (nextStage === 'labor') {
-      router.navigate('/timer');
+      performAction(openTimerInLabor);
     } else if (nextStage === 'newborn' && !hasChildren) {
       router.navigate('/baby-is-here');
     } else if (nextStage === 'pregnancy' && dueDate === null && stage !== 'labor') {

@@ -25,14 +25,14 @@ export function CareProviderNumberSheet(): ReactElement {
   const runCommand = useRunCommand();
   const storedPhoneNumber = useProfile().careProviderPhoneNumber;
   const [text, setText] = useState(storedPhoneNumber ?? '');
-  const [issue, setIssue] = useState<ValidationIssue | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const phoneNumber = normalizePhoneNumber(text);
+  const [issue] = validatePhoneNumber(phoneNumber);
   const isRemoving = phoneNumber === null && storedPhoneNumber !== null;
 
   async function saveNumber(): Promise<SubmissionResult> {
-    const [firstIssue] = validatePhoneNumber(phoneNumber);
-    setIssue(firstIssue ?? null);
-    if (firstIssue) {
+    setHasSubmitted(true);
+    if (issue) {
       return 'invalid';
     }
     await runCommand((context) => saveCareProviderNumber(context, text));
@@ -46,6 +46,7 @@ export function CareProviderNumberSheet(): ReactElement {
       tone="contraction"
       saveLabel={isRemoving ? 'Remove number' : 'Save'}
       hasUnsavedChanges={phoneNumber !== storedPhoneNumber}
+      hasFieldErrors={issue !== undefined}
       onSave={saveNumber}
     >
       <RowGroup footnote="Your doctor, midwife or labor ward. Once it’s saved, the Call buttons dial it. It stays on this phone.">
@@ -53,7 +54,7 @@ export function CareProviderNumberSheet(): ReactElement {
           label="Phone number"
           value={text}
           onChangeText={setText}
-          error={issue && getErrorMessage(issue)}
+          error={hasSubmitted && issue ? getErrorMessage(issue) : null}
           placeholder="Add number"
           inputMode="tel"
           autoComplete="off"

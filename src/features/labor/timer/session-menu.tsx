@@ -2,66 +2,24 @@ import IconBuildingHospital from '@tabler/icons-react-native/IconBuildingHospita
 import IconDroplet from '@tabler/icons-react-native/IconDroplet';
 import IconPlayerStop from '@tabler/icons-react-native/IconPlayerStop';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { changeLaborPattern } from '@/commands/labor/change-pattern';
 import { clearWatersBroke, recordWatersBroke } from '@/commands/labor/waters';
 import { Button } from '@/components/button';
-import { ChoiceGroup, createChoices } from '@/components/choice-group';
 import { Dialog } from '@/components/dialog';
 import { useEnvironment } from '@/components/environment';
-import { ErrorText } from '@/components/error-text';
 import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
-import { Text } from '@/components/text';
 import { usePerformAction } from '@/components/use-perform-action';
-import { useSubmission } from '@/components/use-submission';
-import { LABOR_PATTERNS, type LaborPattern } from '@/domain/contraction-session';
-import { describePattern, formatRecentInstant, PATTERN_LABELS } from '@/domain/labor/labor-text';
+import { useUndoAction } from '@/components/use-undo-action';
+import { formatRecentInstant } from '@/domain/labor/labor-text';
 import { useRunCommand } from '@/state/app-context';
-import { SPACING } from '@/theme/spacing';
 
 import { useLaborState } from '../use-labor-state';
+import { PatternChoice } from './pattern-choice';
 import { useSessionActions } from './use-session-actions';
 import { WatersForm } from './waters-form';
 
-const PATTERN_CHOICES = createChoices(LABOR_PATTERNS, PATTERN_LABELS);
-
 export type MenuStep = 'options' | 'waters' | 'end-session';
-
-function PatternChoice({ pattern }: { pattern: LaborPattern }): ReactElement {
-  const runCommand = useRunCommand();
-  const { status, submit } = useSubmission();
-
-  function changePattern(nextPattern: LaborPattern): Promise<void> {
-    return submit(async () => {
-      await runCommand((context) => changeLaborPattern(context, nextPattern));
-      return 'saved';
-    });
-  }
-
-  return (
-    <View style={styles.patternChoice}>
-      <Text variant="captionBold" color="textMuted" style={styles.caption}>
-        Pattern to watch for
-      </Text>
-      <ChoiceGroup
-        label="Pattern to watch for"
-        choices={PATTERN_CHOICES}
-        value={pattern}
-        tone="contraction"
-        onChange={changePattern}
-      />
-      <Text variant="caption" color="textMuted" style={styles.caption}>
-        {`${describePattern(pattern)}. Use the one your doctor or midwife gave you.`}
-      </Text>
-      <ErrorText
-        message={status === 'failed' ? 'Couldn’t save. Try again.' : null}
-        align="center"
-      />
-    </View>
-  );
-}
 
 interface SessionMenuProps {
   step: MenuStep;
@@ -74,6 +32,7 @@ export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElem
   const { clock, formatter } = useEnvironment();
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
+  const createUndoAction = useUndoAction();
   const { markArrival, endSession } = useSessionActions();
   const { session, pattern, watersBrokeAt } = useLaborState();
 
@@ -95,7 +54,7 @@ export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElem
         tone: 'contraction',
         actions: [
           { label: 'Adjust', onPress: () => onStepChange('waters') },
-          { label: 'Undo', onPress: () => performAction(() => runCommand(clearWatersBroke)) },
+          createUndoAction(() => runCommand(clearWatersBroke)),
         ],
       };
     });
@@ -165,8 +124,3 @@ export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElem
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  patternChoice: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  caption: { paddingHorizontal: SPACING.sm },
-});

@@ -10,6 +10,7 @@ import { Button } from '@/components/button';
 import { useClockValue } from '@/components/clock-hooks';
 import { useConfirmation } from '@/components/confirmation-context';
 import { useEnvironment } from '@/components/environment';
+import { HomeRedirect } from '@/components/home-redirect';
 import { IconButton } from '@/components/icon-button';
 import { MoveStartDialog } from '@/components/move-start-dialog';
 import { Screen } from '@/components/screen';
@@ -21,7 +22,6 @@ import { useAppState } from '@/state/app-state-hooks';
 import { SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
-import { HomeRedirect } from '../home-redirect';
 import { ContractionButton } from './contraction-button';
 import { IdleSessionNotice } from './idle-session-notice';
 import { PatternCard } from './pattern-card';

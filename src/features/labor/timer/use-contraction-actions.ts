@@ -3,13 +3,11 @@ import { router } from 'expo-router';
 import { deleteEntry, type RestorableEntry, restoreEntry } from '@/commands/entries';
 import { endContraction, startContraction } from '@/commands/labor/time-contraction';
 import type { Confirmation, ConfirmationAction } from '@/components/confirmation-context';
-import { usePerformAction } from '@/components/use-perform-action';
+import { useUndoAction } from '@/components/use-undo-action';
 import type { Contraction } from '@/domain/entry';
 import { formatStopwatch } from '@/domain/format/duration-text';
 import { getDurationMs } from '@/domain/labor/contractions';
 import { useRunCommand } from '@/state/app-context';
-
-const UNDO_FAILURE_MESSAGE = 'Couldn’t undo';
 
 export function openContractionEditor(id: string): void {
   router.push({ pathname: '/edit-entry', params: { id } });
@@ -25,14 +23,7 @@ interface ContractionActions {
 /** Each action runs its command and resolves to the confirmation to show. */
 export function useContractionActions(): ContractionActions {
   const runCommand = useRunCommand();
-  const performAction = usePerformAction();
-
-  function createUndoAction(undo: () => Promise<unknown>): ConfirmationAction {
-    async function runUndo(): Promise<void> {
-      await undo();
-    }
-    return { label: 'Undo', onPress: () => performAction(runUndo, UNDO_FAILURE_MESSAGE) };
-  }
+  const createUndoAction = useUndoAction();
 
   function createRestoreAction(entry: RestorableEntry): ConfirmationAction {
     return createUndoAction(() => runCommand((context) => restoreEntry(context, entry)));

@@ -1,8 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { HomeRedirect } from '@/components/home-redirect';
 import { returnToHome } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -28,7 +29,7 @@ export function NursingScreen(): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const activity = requestedActivity ?? selectedActivity;
   if (!activity) {
-    return <Redirect href="/" />;
+    return <HomeRedirect />;
   }
   const { childId, openNursing, lastCompletedNursing } = activity;
   const lastSideOrder = lastCompletedNursing && describeSideOrder(lastCompletedNursing);
