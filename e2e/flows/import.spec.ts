@@ -19,7 +19,9 @@ const FILES = { 'export.zip': zipSync({ 'export.csv': strToU8(HUCKLEBERRY_MONTH_
 test('a family switches from another app, and undoes and repeats the import after a relaunch', async ({
   page,
 }) => {
-  await openApp(page, { path: '/import' });
+  await openApp(page);
+  await pressControl(page, 'Restore or import');
+  await pressControl(page, 'Import from another app');
   await chooseFiles(page, 'Choose files', FILES);
   await enterText(page, 'Name', 'Noa');
   await pickDateTime(page, 'Birth date', '2026-12-10');
@@ -27,13 +29,16 @@ test('a family switches from another app, and undoes and repeats the import afte
   await expect(getVisibleText(page, 'Skipped: 33 of 185 rows')).toBeVisible();
   await pressControl(page, 'Import 152 entries');
   await pressControl(page, 'Done');
+  await expect(getControl(page, /^Bottle, Log /)).toBeVisible();
   await expect(getVisibleText(page, 'Noa')).toBeVisible();
 
   await relaunchApp(page);
   await pressControl(page, /History/, 'tab');
   await expect(getVisibleText(page, /Vitamin D/)).toBeVisible();
 
-  await page.goto('/import');
+  await pressControl(page, 'Settings', 'tab');
+  await pressControl(page, 'Restore or import');
+  await pressControl(page, 'Import from another app');
   await pressControl(page, 'Undo 152 entries from Huckleberry');
   await pressControl(page, 'Remove entries');
   await expect(getVisibleText(page, 'Import undone')).toBeVisible();

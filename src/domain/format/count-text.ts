@@ -2,3 +2,8 @@
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
+
+/** Returns "1 entry" or "12,677 entries". */
+export function formatEntryCount(count: number): string {
+  return `${count.toLocaleString()} ${count === 1 ? 'entry' : 'entries'}`;
+}

@@ -8,13 +8,11 @@ import { useNowEachMinute } from '@/components/clock-hooks';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import type { Confirmation } from '@/components/confirmation-context';
 import { useFormatter } from '@/components/environment';
-import { ProgressBar } from '@/components/progress-bar';
-import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { BackButton, ScreenHeader } from '@/components/screen-header';
 import { StatusScreen } from '@/components/status-screen';
-import { Text } from '@/components/text';
 import { usePerformAction } from '@/components/use-perform-action';
+import { ValueRow } from '@/components/value-row';
 import { useRunCommand, useServices } from '@/state/app-context';
 import { useProfile } from '@/state/app-state-hooks';
 
@@ -49,31 +47,28 @@ export function BackupScreen(): ReactElement {
   }
 
   const footer = (
-    <>
-      <RowGroup>
-        <Row label="Last backup">
-          <Text variant="bodyBold">
-            {lastBackupAt === null ? 'Never' : formatDateTime(lastBackupAt, now)}
-          </Text>
-        </Row>
-      </RowGroup>
-      <Button
-        label="Save or send a backup"
-        glyph={IconShare2}
-        isBusy={progress !== null}
-        onPress={() => performAction(shareBackup, 'Couldn’t make the backup')}
-      />
-    </>
+    <Button
+      label="Save or send a backup"
+      glyph={IconShare2}
+      isBusy={progress !== null}
+      onPress={() => performAction(shareBackup, 'Couldn’t make the backup')}
+    />
   );
   return (
     <StatusScreen
       header={<ScreenHeader title="Back up" leading={<BackButton />} />}
       footer={footer}
       sceneVariant="night"
-      title="Everything in one file"
-      message="A new phone needs this file to get your entries, so keep it somewhere other than this phone. Your partner can open it too, to combine what you both logged. Anyone with the file can read it."
+      title="It’s all in one file"
+      message="A new phone needs this file to get your entries, so keep it somewhere other than this phone."
+      progressFraction={progress}
     >
-      {progress !== null && <ProgressBar label="Preparing your backup" fraction={progress} />}
+      <RowGroup footnote="Your partner can open it too, to combine what you both logged. Anyone with the file can read it.">
+        <ValueRow
+          label="Last backup"
+          value={lastBackupAt === null ? 'Never' : formatDateTime(lastBackupAt, now)}
+        />
+      </RowGroup>
       {unconfirmedBackupAt !== null && (
         <ConfirmDialog
           title="Did you save or send the backup?"

@@ -113,6 +113,46 @@ describe('combining with this phone', () => {
     expect(app.getRuntime().store.getState().children).toHaveLength(2);
   });
 
+  it('keeps the answers when going back from the preview', async () => {
+    const app = await renderApp({ ...createNewbornData([bottle]), url: '/restore' });
+    await openBackup(app, partnerBackup);
+    await pressControl('Another child', 'radio');
+    await pressControl('Continue');
+    await screen.findByText('Adds 1 entry');
+
+    await pressControl('Back');
+
+    expect(await findControl('Another child', 'radio')).toBeChecked();
+  });
+
+  it('asks for a missing answer', async () => {
+    const app = await renderApp({ ...createNewbornData(), url: '/restore' });
+    const children = [createChild({ id: 'child-9', name: 'Mia' })];
+    await openBackup(app, createSnapshot({ children }));
+
+    await pressControl('Continue');
+
+    expect(screen.getByText('Choose an answer to each question.')).toBeOnTheScreen();
+  });
+
+  it('says when the backup has no new entries', async () => {
+    const app = await renderApp({ ...createNewbornData([bottle]), url: '/restore' });
+
+    await openBackup(app, createSnapshot({ entries: [bottle] }));
+
+    expect(await screen.findByText('No new entries')).toBeOnTheScreen();
+  });
+
+  it('offers to send a backup in return', async () => {
+    const app = await renderApp({ ...createNewbornData(), url: '/restore' });
+    await openBackup(app, createSnapshot({ entries: [bottle] }));
+    await pressControl('Combine');
+
+    await pressControl('Send a backup');
+
+    expect(await findControl('Save or send a backup')).toBeOnTheScreen();
+  });
+
   it('names what would be deleted before it writes', async () => {
     const app = await renderApp({ ...createNewbornData([bottle]), url: '/restore' });
 

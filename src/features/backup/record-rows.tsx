@@ -65,7 +65,7 @@ export function RecordRows({
       ))}
       {hiddenEntryCount > 0 && (
         <PressableRow
-          label={`Show more (${hiddenEntryCount})`}
+          label={`Show more (${hiddenEntryCount.toLocaleString()})`}
           labelColor="accent"
           hasChevron={false}
           onPress={() => setVisibleEntryCount(visibleEntryCount + ENTRY_COUNT_STEP)}

@@ -12,26 +12,25 @@ export function RestoreOrImportScreen(): ReactElement {
   return (
     <StatusScreen
       header={<ScreenHeader title="Restore or import" leading={<BackButton />} />}
-      title="No need to start again"
+      title="Bring your history"
       message="You’ll see what would change before anything does."
-      footer={
-        <RowGroup>
-          <PressableRow
-            glyph={IconRestore}
-            tone="sleep"
-            label="Restore a backup"
-            description="From an old phone or your partner’s"
-            onPress={() => router.navigate('/restore')}
-          />
-          <PressableRow
-            glyph={IconFileImport}
-            tone="pump"
-            label="Import from another app"
-            description="From its CSV or zip export"
-            onPress={() => router.navigate('/import')}
-          />
-        </RowGroup>
-      }
-    />
+    >
+      <RowGroup>
+        <PressableRow
+          glyph={IconRestore}
+          tone="sleep"
+          label="Restore a backup"
+          description="From an old phone or your partner’s"
+          onPress={() => router.navigate('/restore')}
+        />
+        <PressableRow
+          glyph={IconFileImport}
+          tone="pump"
+          label="Import from another app"
+          description="From its CSV or zip export"
+          onPress={() => router.navigate('/import')}
+        />
+      </RowGroup>
+    </StatusScreen>
   );
 }

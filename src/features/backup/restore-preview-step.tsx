@@ -4,26 +4,49 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { useNowEachMinute } from '@/components/clock-hooks';
 import { useFormatter } from '@/components/environment';
-import { QuestionCard } from '@/components/question-card';
-import { Row, SwitchRow } from '@/components/row';
+import { SwitchRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
-import { getChildDisplayName, sortChildren } from '@/domain/child';
+import { SummaryCard } from '@/components/step-flow/summary-card';
+import { ValueRow } from '@/components/value-row';
+import { type Child, getChildDisplayName, sortChildren } from '@/domain/child';
+import { formatEntryCount } from '@/domain/format/count-text';
 import type { MergePreview } from '@/domain/merge/merge-preview';
 import type { Backup } from '@/file-formats/backup/backup';
-import { useAppState, useChildren } from '@/state/app-state-hooks';
+import { useChildren } from '@/state/app-state-hooks';
 import { SPACING } from '@/theme/spacing';
 
 import { RecordRows } from './record-rows';
 
-function ValueRow({ label, value }: { label: string; value: string | number }): ReactElement {
+interface ChangeRowsProps {
+  preview: MergePreview;
+  backupChildren: readonly Child[];
+}
+
+/** Lists what changes besides the added entries. Renders nothing when nothing does. */
+function ChangeRows({ preview, backupChildren }: ChangeRowsProps): ReactElement | null {
+  const { addedChildren, changedEntryCount, deleted, endedTimerCount } = preview;
+  const addedNames = addedChildren.map((child) => getChildDisplayName(child, backupChildren));
+  const counts = [
+    { label: 'Entries changed', count: changedEntryCount },
+    { label: 'Entries deleted', count: deleted.entries.length },
+    { label: 'Running timers ended', count: endedTimerCount },
+  ].filter(({ count }) => count > 0);
+  if (addedNames.length === 0 && counts.length === 0) {
+    return null;
+  }
   return (
-    <Row label={label}>
-      <Text variant="bodyBold" style={styles.value}>
-        {value}
-      </Text>
-    </Row>
+    <RowGroup>
+      {addedNames.length > 0 && (
+        <ValueRow
+          label={addedNames.length === 1 ? 'Child added' : 'Children added'}
+          value={addedNames.join(', ')}
+        />
+      )}
+      {counts.map(({ label, count }) => (
+        <ValueRow key={label} label={label} value={count.toLocaleString()} />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -31,6 +54,7 @@ interface RestorePreviewStepProps {
   header: ReactNode;
   backup: Backup;
   preview: MergePreview;
+  isMerge: boolean;
   onConfirm: (revivesDeletedRecords: boolean) => void;
 }
 
@@ -38,47 +62,37 @@ export function RestorePreviewStep({
   header,
   backup,
   preview,
+  isMerge,
   onConfirm,
 }: RestorePreviewStepProps): ReactElement {
   const { formatDateTime } = useFormatter();
   const now = useNowEachMinute();
   const localChildren = useChildren();
-  const isMerge = useAppState((state) => state.profile !== null);
   const [revivesDeletedRecords, setRevivesDeletedRecords] = useState(false);
   const backupChildren = sortChildren(backup.children.records);
-  const addedNames = preview.addedChildren.map((child) =>
-    getChildDisplayName(child, backupChildren),
+  const revivedEntryCount = revivesDeletedRecords ? preview.revivable.entries.length : 0;
+  const addedEntryCount = preview.addedEntryCount + revivedEntryCount;
+  const footer = (
+    <Button
+      label={isMerge ? 'Combine' : 'Restore'}
+      onPress={() => onConfirm(revivesDeletedRecords)}
+    />
   );
 
   return (
-    <Screen
-      header={header}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={isMerge ? 'Combine' : 'Restore'}
-          onPress={() => onConfirm(revivesDeletedRecords)}
-        />
-      }
-    >
-      <QuestionCard
-        title={isMerge ? 'Combine with this phone?' : 'Restore this backup?'}
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
+      <SummaryCard
+        source={`Backup · ${formatDateTime(backup.createdAt, now)}`}
+        title={
+          addedEntryCount === 0 ? 'No new entries' : `Adds ${formatEntryCount(addedEntryCount)}`
+        }
         message={
           isMerge
             ? 'Where an entry differs, the later change is kept. Your settings stay as they are.'
             : 'Your entries and settings return as they were when it was made.'
         }
       />
-      <RowGroup>
-        <ValueRow label="Backup made" value={formatDateTime(backup.createdAt, now)} />
-        {addedNames.length > 0 && <ValueRow label="Children added" value={addedNames.join(', ')} />}
-        <ValueRow label="Entries added" value={preview.addedEntryCount} />
-        {isMerge && <ValueRow label="Entries changed" value={preview.changedEntryCount} />}
-        {isMerge && <ValueRow label="Entries deleted" value={preview.deleted.entries.length} />}
-        {preview.endedTimerCount > 0 && (
-          <ValueRow label="Running timers ended" value={preview.endedTimerCount} />
-        )}
-      </RowGroup>
+      <ChangeRows preview={preview} backupChildren={backupChildren} />
       <RecordRows
         title="Will be deleted from this phone"
         records={preview.deleted}
@@ -101,5 +115,4 @@ export function RestorePreviewStep({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
-  value: { flexShrink: 1 },
 });

@@ -1,58 +1,50 @@
 import IconRestore from '@tabler/icons-react-native/IconRestore';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { returnToHome } from '@/components/navigation';
-import { ProgressBar } from '@/components/progress-bar';
-import { BackButton, ScreenHeader } from '@/components/screen-header';
 import { StatusScreen } from '@/components/status-screen';
+import { StepHeader } from '@/components/step-flow/step-header';
+import { TaskStep } from '@/components/step-flow/task-step';
 import { sortChildren } from '@/domain/child';
+import { useAppState } from '@/state/app-state-hooks';
 
 import { MatchChildrenStep } from './match-children-step';
+import { RestoreDoneStep } from './restore-done-step';
 import { RestorePreviewStep } from './restore-preview-step';
-import { getFailureText, RUNNING_TEXTS } from './restore-text';
+import { RESTORE_TASK_TEXTS } from './restore-text';
 import { useRestoreFlow } from './use-restore-flow';
 
 export function RestoreScreen(): ReactElement {
-  const { step, task, chooseFile, confirmMatches, confirmRestore } = useRestoreFlow();
-  const isWriting = task?.status === 'running' && task.name === 'writing';
-  const canGoBack = !isWriting && step.name !== 'done';
-  const header = <ScreenHeader title="Restore" leading={canGoBack ? <BackButton /> : undefined} />;
+  const flow = useRestoreFlow();
+  const hasProfile = useAppState((state) => state.profile !== null);
+  const { step, task } = flow;
+  const header = <StepHeader title="Restore" isWriting={flow.isWriting} onBack={flow.goBack} />;
   const chooseButton = (
-    <Button label="Choose a backup file" glyph={IconRestore} onPress={chooseFile} />
+    <Button label="Choose a backup file" glyph={IconRestore} onPress={flow.chooseFile} />
   );
 
-  // Leaving would hide a failure of the write.
-  usePreventRemove(isWriting, () => undefined);
-
-  if (task?.status === 'running') {
+  if (task) {
     return (
-      <StatusScreen header={header} {...RUNNING_TEXTS[task.name]}>
-        <ProgressBar label={RUNNING_TEXTS[task.name].title} fraction={task.fraction} />
-      </StatusScreen>
-    );
-  }
-  if (task?.status === 'failed') {
-    const footer =
-      task.name === 'reading' ? chooseButton : <Button label="Try again" onPress={task.retry} />;
-    return (
-      <StatusScreen
+      <TaskStep
         header={header}
-        footer={footer}
-        sceneVariant="night"
-        {...getFailureText(task.name, task.error)}
+        task={task}
+        texts={RESTORE_TASK_TEXTS}
+        chooseButton={chooseButton}
       />
     );
   }
-  switch (step.name) {
-    case 'start':
+  switch (step?.name) {
+    case undefined:
       return (
         <StatusScreen
           header={header}
           footer={chooseButton}
           title="Open a backup"
-          message="On a new phone it restores everything. On a phone with entries, it combines the two."
+          message={
+            hasProfile
+              ? 'Its entries are combined with those on this phone. You’ll see a preview first.'
+              : 'On the other phone, go to Settings and tap Back up. Send the file here, then choose it.'
+          }
         />
       );
     case 'children':
@@ -60,8 +52,10 @@ export function RestoreScreen(): ReactElement {
         <MatchChildrenStep
           header={header}
           questions={step.questions}
+          answers={step.answers}
           backupChildren={sortChildren(step.backup.children.records)}
-          onConfirm={(childMatches) => confirmMatches(step.backup, childMatches)}
+          onChange={(answers) => flow.updateStep({ ...step, answers })}
+          onSubmit={() => flow.submitChildAnswers(step)}
         />
       );
     case 'preview':
@@ -70,17 +64,11 @@ export function RestoreScreen(): ReactElement {
           header={header}
           backup={step.backup}
           preview={step.preview}
-          onConfirm={(revivesDeletedRecords) => confirmRestore(step, revivesDeletedRecords)}
+          isMerge={step.isMerge}
+          onConfirm={(revivesDeletedRecords) => flow.confirmRestore(step, revivesDeletedRecords)}
         />
       );
     case 'done':
-      return (
-        <StatusScreen
-          header={header}
-          footer={<Button label="Done" onPress={returnToHome} />}
-          title="Your history is here"
-          message="This phone is up to date with the backup."
-        />
-      );
+      return <RestoreDoneStep header={header} isMerge={step.isMerge} />;
   }
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { readSnapshot } from '@/commands/backup/read-snapshot';
 import { restoreBackup } from '@/commands/backup/restore-backup';
-import { type TaskState, useTask } from '@/components/use-task';
+import { type StepFlowState, useStepFlow } from '@/components/step-flow/use-step-flow';
 import { type ChildQuestion, getChildQuestions } from '@/domain/merge/child-identity';
 import type { ChildMatch } from '@/domain/merge/history';
 import { type MergePreview, previewMerge } from '@/domain/merge/merge-preview';
@@ -10,76 +8,79 @@ import type { Backup } from '@/file-formats/backup/backup';
 import { readBackup } from '@/file-formats/backup/read-backup';
 import { useRunCommand, useServices } from '@/state/app-context';
 
-import type { RestoreTaskName } from './restore-text';
+import { type ChildAnswers, convertToMatches } from './child-answers';
 
-export interface PreviewStep {
+interface ChildrenStep {
+  name: 'children';
+  backup: Backup;
+  questions: ChildQuestion[];
+  answers: ChildAnswers;
+}
+
+interface PreviewStep {
   name: 'preview';
   backup: Backup;
   childMatches: readonly ChildMatch[];
   preview: MergePreview;
+  /** False on a fresh install. */
+  isMerge: boolean;
 }
 
-type RestoreStep =
-  | { name: 'start' }
-  | { name: 'children'; backup: Backup; questions: ChildQuestion[] }
-  | PreviewStep
-  | { name: 'done' };
+type RestoreStep = ChildrenStep | PreviewStep | { name: 'done'; isMerge: boolean };
 
-interface RestoreFlow {
-  step: RestoreStep;
-  task: TaskState<RestoreTaskName> | null;
+interface RestoreFlow extends StepFlowState<RestoreStep> {
   chooseFile: () => void;
-  confirmMatches: (backup: Backup, childMatches: readonly ChildMatch[]) => void;
+  submitChildAnswers: (step: ChildrenStep) => void;
   confirmRestore: (step: PreviewStep, revivesDeletedRecords: boolean) => void;
 }
 
 export function useRestoreFlow(): RestoreFlow {
   const { filePicker } = useServices();
   const runCommand = useRunCommand();
-  const { task, startTask } = useTask<RestoreTaskName>();
-  const [step, setStep] = useState<RestoreStep>({ name: 'start' });
+  const { state, pushStep, startTask, readSelection, startWrite } = useStepFlow<RestoreStep>();
 
   /** `childMatches` is null until the user has been asked. */
-  function compareBackup(backup: Backup, childMatches: readonly ChildMatch[] | null): void {
+  function checkBackup(backup: Backup, childMatches: readonly ChildMatch[] | null): void {
     startTask(
-      'comparing',
+      'checking',
       async (onProgress): Promise<RestoreStep> => {
         const local = await runCommand((context) => readSnapshot(context, onProgress));
         const questions = childMatches ? [] : getChildQuestions(local, backup);
         if (questions.length > 0) {
-          return { name: 'children', backup, questions };
+          const answers = questions.map(({ suggestedChildId }) => suggestedChildId);
+          return { name: 'children', backup, questions, answers };
         }
         const choices = { childMatches: childMatches ?? [], revivesDeletedRecords: false };
-        const preview = previewMerge(local, backup, choices);
-        return { name: 'preview', backup, childMatches: choices.childMatches, preview };
+        return {
+          name: 'preview',
+          backup,
+          childMatches: choices.childMatches,
+          preview: previewMerge(local, backup, choices),
+          isMerge: local.profile !== null,
+        };
       },
-      setStep,
+      pushStep,
     );
   }
 
-  function chooseFile(): void {
-    setStep({ name: 'start' });
-    startTask(
-      'reading',
-      async (onProgress) => {
-        const [file] = await filePicker.pickFiles();
-        return file && readBackup(file, onProgress);
-      },
-      (backup) => backup && compareBackup(backup, null),
-    );
-  }
-
-  function confirmRestore(
-    { backup, childMatches }: PreviewStep,
-    revivesDeletedRecords: boolean,
-  ): void {
-    const choices = { childMatches, revivesDeletedRecords };
-    startTask(
-      'writing',
-      (onProgress) => runCommand((context) => restoreBackup(context, backup, choices, onProgress)),
-      () => setStep({ name: 'done' }),
-    );
-  }
-
-  return { step, task, chooseFile, confirmMatches: compareBackup, confirmRestore };
+  return {
+    ...state,
+    chooseFile: () =>
+      readSelection(
+        filePicker.pickFiles(),
+        ([file], onProgress) => readBackup(file, onProgress),
+        (backup) => checkBackup(backup, null),
+      ),
+    submitChildAnswers: ({ backup, questions, answers }) =>
+      checkBackup(backup, convertToMatches(questions, answers)),
+    confirmRestore({ backup, childMatches, isMerge }, revivesDeletedRecords) {
+      const choices = { childMatches, revivesDeletedRecords };
+      startWrite(
+        'writing',
+        (onProgress) =>
+          runCommand((context) => restoreBackup(context, backup, choices, onProgress)),
+        { name: 'done', isMerge },
+      );
+    },
+  };
 }

@@ -7,8 +7,10 @@ import { ChoiceGroup } from '@/components/choice-group';
 import { useFormatter } from '@/components/environment';
 import { ErrorText } from '@/components/error-text';
 import { Screen } from '@/components/screen';
+import { QuestionCard } from '@/components/step-flow/question-card';
 import { Text } from '@/components/text';
 import { type Child, getChildDisplayName } from '@/domain/child';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { SPACING } from '@/theme/spacing';
 
 import {
@@ -18,8 +20,7 @@ import {
   NEW_CHILD,
   validateChildAnswer,
 } from './child-answers';
-import { formatEntryCount, formatStartRange } from './import-screen-text';
-import { QuestionCard } from '@/components/question-card';
+import { formatStartRange } from './import-screen-text';
 
 const NO_ERRORS: ChildAnswerErrors = { message: null, issues: [] };
 

@@ -1,10 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { ChoiceGroup } from '@/components/choice-group';
 import { useFormatter } from '@/components/environment';
-import { ErrorText } from '@/components/error-text';
-import { Screen } from '@/components/screen';
+import { QuestionCard } from '@/components/step-flow/question-card';
+import { QuestionsStep } from '@/components/step-flow/questions-step';
 import type {
   DateOrderQuestion,
   FileAnswers,
@@ -15,8 +14,6 @@ import { describeFileQuestion, MEASURE_LABELS } from '@/file-formats/import/impo
 import { DATE_ORDERS } from '@/file-formats/import/text/date-time';
 import { normalizeCharacters } from '@/file-formats/import/text/keyword';
 import type { UnitId } from '@/file-formats/import/text/quantity';
-
-import { QuestionCard } from '@/components/question-card';
 
 const UNIT_LABELS: Partial<Record<UnitId, string>> = { c: '°C', f: '°F' };
 
@@ -98,19 +95,9 @@ export function FileQuestionsStep({
   onChange,
   onSubmit,
 }: FileQuestionsStepProps): ReactElement {
-  const [hasSubmitted, setHasSubmitted] = useState(false);
   const isComplete = questions.every((question) => isAnswered(question, answers));
-  const footer = (
-    <>
-      <ErrorText
-        message={hasSubmitted && !isComplete ? 'Choose an answer to each question.' : null}
-        align="center"
-      />
-      <Button label="Continue" onPress={isComplete ? onSubmit : () => setHasSubmitted(true)} />
-    </>
-  );
   return (
-    <Screen header={header} footer={footer}>
+    <QuestionsStep header={header} isComplete={isComplete} onSubmit={onSubmit}>
       {questions.map((question) =>
         question.kind === 'date-order' ? (
           <DateOrderCard
@@ -123,6 +110,6 @@ export function FileQuestionsStep({
           <UnitCard key={question.id} question={question} answers={answers} onChange={onChange} />
         ),
       )}
-    </Screen>
+    </QuestionsStep>
   );
 }

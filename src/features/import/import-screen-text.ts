@@ -1,9 +1,22 @@
 import type { StartRange } from '@/commands/import/start-range';
 import { preventBreaksAroundNumbers } from '@/components/line-breaks';
+import type { TaskTexts } from '@/components/step-flow/task-step';
 import { getLocalDate } from '@/domain/calendar';
 import { VOLUME_RANGE_ML } from '@/domain/entry-validation';
 import type { Formatter } from '@/domain/format/formatter';
+import { ImportRefusalError } from '@/file-formats/import/import-refusal';
 import type { NoticeCode, SkipReason } from '@/file-formats/import/import-result';
+import { describeRefusal } from '@/file-formats/import/import-text';
+
+export const IMPORT_TASK_TEXTS: TaskTexts = {
+  source: 'the files',
+  writingTitle: 'Importing',
+  writeFailureTitle: 'The import didn’t finish',
+  describeRefusal: (error) =>
+    error instanceof ImportRefusalError
+      ? { title: 'Nothing imported', message: describeRefusal(error.refusal) }
+      : null,
+};
 
 export const SKIP_REASON_TEXTS: Record<SkipReason, { label: string; description: string }> = {
   'untracked-type': {
@@ -66,11 +79,6 @@ export const NOTICE_TEXTS: Record<NoticeCode, { label: string; description: stri
     description: 'Only the original file name says which it was.',
   },
 };
-
-/** Returns "1 entry" or "12,677 entries". */
-export function formatEntryCount(count: number): string {
-  return `${count.toLocaleString()} ${count === 1 ? 'entry' : 'entries'}`;
-}
 
 /** Returns "Nov 14, 2026" or "Nov 14, 2026 – Jan 3, 2027". */
 export function formatStartRange({ firstAt, lastAt }: StartRange, formatter: Formatter): string {

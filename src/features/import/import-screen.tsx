@@ -1,46 +1,27 @@
-import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/icon-button';
-import { closeScreen } from '@/components/navigation';
-import { ScreenHeader } from '@/components/screen-header';
+import { Button } from '@/components/button';
+import { StepHeader } from '@/components/step-flow/step-header';
+import { TaskStep } from '@/components/step-flow/task-step';
 
 import { ChildrenStep } from './children-step';
 import { FileQuestionsStep } from './file-questions-step';
+import { IMPORT_TASK_TEXTS } from './import-screen-text';
 import { PreviewStep } from './preview-step';
 import { DoneStep, UndoneStep } from './result-steps';
 import { StartStep } from './start-step';
-import { TaskStep } from './task-step';
 import { useImportFlow } from './use-import-flow';
 
 export function ImportScreen(): ReactElement {
   const flow = useImportFlow();
   const { step, task, chooseFiles } = flow;
-  const isWriting =
-    task?.status === 'running' && (task.name === 'writing' || task.name === 'undoing');
-  const isAtStart = step === null && task === null;
-  const isFinished = task === null && (step?.name === 'done' || step?.name === 'undone');
-
-  // Android's back button and the swipe go back one step, and do nothing during a write.
-  usePreventRemove(!isAtStart && !isFinished, () => {
-    if (!isWriting) {
-      flow.goBack();
-    }
-  });
-
-  const backButton = (
-    <IconButton
-      label="Back"
-      glyph={IconChevronLeft}
-      isDisabled={isWriting}
-      onPress={isAtStart ? closeScreen : flow.goBack}
-    />
-  );
-  const header = <ScreenHeader title="Import" leading={backButton} />;
+  const header = <StepHeader title="Import" isWriting={flow.isWriting} onBack={flow.goBack} />;
 
   if (task) {
-    return <TaskStep header={header} task={task} onChooseFiles={chooseFiles} />;
+    const chooseButton = <Button label="Choose files again" onPress={chooseFiles} />;
+    return (
+      <TaskStep header={header} task={task} texts={IMPORT_TASK_TEXTS} chooseButton={chooseButton} />
+    );
   }
   switch (step?.name) {
     case undefined:

@@ -6,29 +6,15 @@ import { useFormatter } from '@/components/environment';
 import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { ValueRow } from '@/components/value-row';
 import { getChildDisplayName } from '@/domain/child';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { useChildren } from '@/state/app-state-hooks';
 
-import { formatEntryCount, NOTICE_TEXTS, SKIP_REASON_TEXTS } from './import-screen-text';
+import { groupItems } from './group-items';
+import { NOTICE_TEXTS, SKIP_REASON_TEXTS } from './import-screen-text';
 import { PreviewSummary } from './preview-summary';
 import { RowListDisclosure } from './row-list-disclosure';
-import { groupItems } from './row-list-text';
-
-function CountRow({
-  count,
-  ...props
-}: {
-  label: string;
-  description?: string;
-  count: number;
-}): ReactElement {
-  return (
-    <Row {...props}>
-      <Text variant="bodyBold">{count.toLocaleString()}</Text>
-    </Row>
-  );
-}
 
 function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { formatDate } = useFormatter();
@@ -45,15 +31,19 @@ function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   return (
     <RowGroup title="Added for">
       {targets.map(({ child, isNew, newEntryCount }) => (
-        <CountRow
+        <ValueRow
           key={child.id}
           label={getChildDisplayName(child, allChildren)}
           description={`${isNew ? 'New child, born' : 'Born'} ${formatDate(child.birthDate, 'shortWithYear')}`}
-          count={newEntryCount}
+          value={newEntryCount.toLocaleString()}
         />
       ))}
       {parentEntryCount > 0 && (
-        <CountRow label="You" description="Pumping and contractions" count={parentEntryCount} />
+        <ValueRow
+          label="You"
+          description="Pumping and contractions"
+          value={parentEntryCount.toLocaleString()}
+        />
       )}
     </RowGroup>
   );
@@ -70,17 +60,17 @@ function DuplicateRows({
   return (
     <RowGroup title="Not added twice">
       {duplicateCount > 0 && (
-        <CountRow
+        <ValueRow
           label="Already here"
           description="On this phone or in another file."
-          count={duplicateCount}
+          value={duplicateCount.toLocaleString()}
         />
       )}
       {deletedCount > 0 && (
-        <CountRow
+        <ValueRow
           label="Deleted earlier"
           description="What you deleted stays deleted."
-          count={deletedCount}
+          value={deletedCount.toLocaleString()}
         />
       )}
     </RowGroup>

@@ -2,20 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan } from '@/commands/import/plan-import';
-import { Card } from '@/components/card';
 import { ENTRY_GLYPHS } from '@/components/entry-glyphs';
 import { useFormatter } from '@/components/environment';
 import { IconBadge } from '@/components/icon-badge';
 import { Separator } from '@/components/row-group';
+import { SummaryCard } from '@/components/step-flow/summary-card';
 import { Text } from '@/components/text';
 import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { ENTRY_TYPE_LABELS } from '@/domain/format/entry-text';
 import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 import { SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
-import { formatEntryCount, formatStartRange } from './import-screen-text';
-import { groupItems } from './row-list-text';
+import { groupItems } from './group-items';
+import { formatStartRange } from './import-screen-text';
 
 function TypeCount({ type, count }: { type: EntryType; count: number }): ReactElement {
   const { hasLargeText } = useTheme();
@@ -42,20 +43,15 @@ export function PreviewSummary({ plan }: { plan: ImportPlan }): ReactElement {
   const { source, startRange, newEntries } = plan;
   const entriesByType = groupItems(newEntries, ({ draft }) => draft.type);
   return (
-    <Card style={styles.card}>
-      <View>
-        <Text variant="bodyBold" color="accent">
-          From {IMPORT_SOURCE_LABELS[source]}
-        </Text>
-        <Text role="heading" variant="hero">
-          {newEntries.length === 0 ? 'Nothing to add' : formatEntryCount(newEntries.length)}
-        </Text>
-        <Text color="textMuted">
-          {startRange
-            ? formatStartRange(startRange, formatter)
-            : 'This export has no entries that can be imported.'}
-        </Text>
-      </View>
+    <SummaryCard
+      source={`From ${IMPORT_SOURCE_LABELS[source]}`}
+      title={newEntries.length === 0 ? 'Nothing to add' : formatEntryCount(newEntries.length)}
+      message={
+        startRange
+          ? formatStartRange(startRange, formatter)
+          : 'This export has no entries that can be imported.'
+      }
+    >
       {newEntries.length > 0 && (
         <>
           <Separator />
@@ -66,12 +62,11 @@ export function PreviewSummary({ plan }: { plan: ImportPlan }): ReactElement {
           </View>
         </>
       )}
-    </Card>
+    </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
   typeCounts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   typeCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, width: '50%' },
   fullWidth: { width: '100%' },

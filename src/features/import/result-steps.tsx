@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { ImportPlan } from '@/commands/import/plan-import';
 import { Button } from '@/components/button';
 import { returnToHome } from '@/components/navigation';
+import { StatusScreen } from '@/components/status-screen';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 
-import { formatEntryCount } from './import-screen-text';
-import { StatusScreen } from '@/components/status-screen';
 import { UndoImportDialog } from './undo-import-dialog';
 
 interface DoneStepProps {

@@ -1,5 +1,7 @@
 import type { RowLocation } from '@/file-formats/import/import-result';
 
+import { groupItems } from './group-items';
+
 export interface ListedRow extends RowLocation {
   detail?: string | null;
 }
@@ -32,23 +34,6 @@ function shortenDetail(detail: string): string {
   return detail.length > MAXIMUM_DETAIL_LENGTH
     ? `${detail.slice(0, MAXIMUM_DETAIL_LENGTH)}…`
     : detail;
-}
-
-/** Returns the groups of `items` by the result of `getKey`, in order of first appearance. */
-export function groupItems<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(getKey(item), [item]);
-    }
-  }
-  return groups;
 }
 
 export function createRowListLines(rows: readonly ListedRow[]): RowListLine[] {

@@ -11,12 +11,13 @@ import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { IMPORT_SOURCES, type ImportSource } from '@/file-formats/import/import-result';
 import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 import { useLiveQuery } from '@/state/use-live-query';
 import { SPACING } from '@/theme/spacing';
 
-import { formatEntryCount, formatStartRange } from './import-screen-text';
+import { formatStartRange } from './import-screen-text';
 import { UndoImportDialog } from './undo-import-dialog';
 
 const FILE_HINTS: Record<ImportSource, string> = {

@@ -1,18 +1,24 @@
 import { useRef, useState } from 'react';
 
-import { playHaptic } from './haptics';
+import { playHaptic } from '../haptics';
 
-export type TaskState<TaskName extends string> =
+/** `reading` and `checking` change nothing; `writing` and `undoing` write to the database. */
+export type TaskName = 'reading' | 'checking' | 'writing' | 'undoing';
+
+export type TaskState =
   | { status: 'running'; name: TaskName; fraction: number }
   | { status: 'failed'; name: TaskName; error: unknown; retry: () => void };
 
-interface TaskRunner<TaskName extends string> {
+export type ProgressListener = (fraction: number) => void;
+export type TaskWork<Result> = (onProgress: ProgressListener) => Promise<Result>;
+
+interface TaskRunner {
   /** Null when no task is running or has failed. */
-  task: TaskState<TaskName> | null;
+  task: TaskState | null;
   /** Runs `work` in place of any current task, and passes its result to `onDone`. */
   startTask: <Result>(
     name: TaskName,
-    work: (onProgress: (fraction: number) => void) => Promise<Result>,
+    work: TaskWork<Result>,
     onDone: (result: Result) => void,
   ) => void;
   /** Dismisses a failure, or discards the result of the running task. */
@@ -20,8 +26,8 @@ interface TaskRunner<TaskName extends string> {
 }
 
 /** Tracks the progress and failure of one long job at a time. */
-export function useTask<TaskName extends string>(): TaskRunner<TaskName> {
-  const [task, setTask] = useState<TaskState<TaskName> | null>(null);
+export function useTask(): TaskRunner {
+  const [task, setTask] = useState<TaskState | null>(null);
   const currentTaskIdRef = useRef(0);
 
   function clearTask(): void {
@@ -29,7 +35,7 @@ export function useTask<TaskName extends string>(): TaskRunner<TaskName> {
     setTask(null);
   }
 
-  const startTask: TaskRunner<TaskName>['startTask'] = (name, work, onDone) => {
+  const startTask: TaskRunner['startTask'] = (name, work, onDone) => {
     currentTaskIdRef.current += 1;
     const taskId = currentTaskIdRef.current;
     const isCurrent = (): boolean => taskId === currentTaskIdRef.current;

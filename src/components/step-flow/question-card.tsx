@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from './card';
-import { Text } from './text';
+import { Card } from '../card';
+import { Text } from '../text';
 import { SPACING } from '@/theme/spacing';
 
 interface QuestionCardProps {
