@@ -11,7 +11,7 @@ import type { AxisLabel } from './axis';
 const MAXIMUM_LABEL_SCALE = 1.25;
 const LABEL_HEIGHT = 16;
 const X_LABEL_WIDTH = 72;
-/** The mean advance of a footnote character, from which the y-axis takes its width. */
+/** The mean advance of a footnote character, from which a label's width is estimated. */
 const CHARACTER_WIDTH = 6.8;
 
 export interface PlotSize {
@@ -56,6 +56,11 @@ export function ChartFrame({
   const yAxisWidth = characterCount * CHARACTER_WIDTH * labelScale + SPACING.md;
   const labelProps = { variant: 'footnote', color: 'textMuted', maximumScale: labelScale } as const;
 
+  /** A label near the start of the axis moves right, so that it does not leave the plot. */
+  function getLabelCenter({ position, text }: AxisLabel): number {
+    return Math.max(position * width, (text.length * CHARACTER_WIDTH * labelScale) / 2);
+  }
+
   return (
     <View style={{ flexDirection: yAxisSide === 'right' ? 'row' : 'row-reverse' }}>
       <View style={styles.plotColumn}>
@@ -89,7 +94,10 @@ export function ChartFrame({
               key={position}
               {...labelProps}
               align="center"
-              style={[styles.xLabel, { left: position * width - X_LABEL_WIDTH / 2 }]}
+              style={[
+                styles.xLabel,
+                { left: getLabelCenter({ position, text }) - X_LABEL_WIDTH / 2 },
+              ]}
             >
               {text}
             </Text>

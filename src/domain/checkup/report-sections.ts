@@ -1,5 +1,5 @@
 import { getLocalDate } from '../calendar';
-import type { MedicineDose } from '../entry';
+import type { EntryType, MedicineDose } from '../entry';
 import { formatCount } from '../format/count-text';
 import { describeEntry } from '../format/entry-text';
 import type { Formatter } from '../format/formatter';
@@ -17,6 +17,7 @@ export interface ReportItem {
 }
 
 export interface ReportSection {
+  type: EntryType;
   title: string;
   items: ReportItem[];
   /** Says that the section is empty or shortened; otherwise null. */
@@ -51,6 +52,7 @@ function createWeightSection(
   const points =
     birthWeight && !weights.includes(birthWeight) ? [birthWeight, ...weights] : weights;
   return {
+    type: 'growth',
     title: 'Weight',
     items: selectItems(points, birthWeight ?? undefined).map((point) => ({
       time: formatter.formatDate(
@@ -82,6 +84,7 @@ function groupDoses(
 function createMedicineSection({ medicineDoses }: Report, formatter: Formatter): ReportSection {
   const groups = groupDoses(medicineDoses);
   return {
+    type: 'medicine',
     title: 'Medicine, last given',
     items: selectItems(groups, undefined).map(({ lastDose, doseCount }) => ({
       time: formatInstant(lastDose.startAt, formatter),
@@ -97,6 +100,7 @@ function createTemperatureSection({ temperatures }: Report, formatter: Formatter
   const highestCelsius = Math.max(...temperatures.map((reading) => reading.temperatureCelsius));
   const highest = temperatures.find((reading) => reading.temperatureCelsius === highestCelsius);
   return {
+    type: 'temperature',
     title: 'Temperature',
     items: selectItems(temperatures, highest).map((reading) => ({
       time: formatInstant(reading.startAt, formatter),

@@ -17,6 +17,7 @@ import {
   formatGrowthValue,
   getGrowthPoints,
   type GrowthMeasure,
+  type GrowthPoint,
 } from '@/domain/checkup/growth';
 import type { Child } from '@/domain/child';
 import type { GrowthMeasurement } from '@/domain/entry';
@@ -57,6 +58,10 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
     />
   );
 
+  function formatPointDate({ entry }: GrowthPoint): string {
+    return formatter.formatDate(getLocalDate(entry.startAt, formatter.timeZone), 'shortWithYear');
+  }
+
   if (!latestPoint) {
     return (
       <EmptyState
@@ -70,10 +75,11 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
   return (
     <>
       <Card style={styles.card}>
-        <View accessible>
+        <View accessible style={styles.latest}>
           <Text variant="hero">{formatGrowthValue(latestPoint.value, measure, formatter)}</Text>
           <Text variant="bodyBold" color="growth">
-            {describeChangeFromBirth(latestPoint, birthPoint, measure, formatter) ?? 'Latest'}
+            {describeChangeFromBirth(latestPoint, birthPoint, measure, formatter) ??
+              formatPointDate(latestPoint)}
           </Text>
         </View>
         <GrowthChart points={points} measure={measure} label={label} />
@@ -90,10 +96,7 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
         {[...points].reverse().map((point) => (
           <PressableRow
             key={point.entry.id}
-            label={formatter.formatDate(
-              getLocalDate(point.entry.startAt, formatter.timeZone),
-              'shortWithYear',
-            )}
+            label={formatPointDate(point)}
             description={
               describeChangeFromBirth(point, birthPoint, measure, formatter) ?? undefined
             }
@@ -109,4 +112,5 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xl },
+  latest: { gap: SPACING.xs },
 });

@@ -6,10 +6,8 @@ import { Button } from '@/components/button';
 import { ChildSwitcher } from '@/components/child-switcher';
 import { useNowEachMinute } from '@/components/clock-hooks';
 import { ReadErrorState } from '@/components/empty-state';
-import { ENTRY_GLYPHS } from '@/components/entry-glyphs';
 import { useFormatter } from '@/components/environment';
 import { NoChildState } from '@/components/no-child-state';
-import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Sheet } from '@/components/sheet';
 import { usePerformAction } from '@/components/use-perform-action';
@@ -21,6 +19,8 @@ import { useServices } from '@/state/app-context';
 import { useChildActivity, useChildren, useSelectedChild } from '@/state/app-state-hooks';
 import { useChildSwitcher } from '@/state/use-child-switcher';
 import { useLiveQuery } from '@/state/use-live-query';
+
+import { HandOverRow } from './hand-over-row';
 
 const SHEET_PROPS = { title: 'Hand-over', glyph: IconMessage };
 
@@ -63,14 +63,8 @@ function ChildHandOverSheet({ child }: { child: Child }): ReactElement {
         <ReadErrorState onRetry={medicineQuery.retry} />
       ) : (
         <RowGroup>
-          {lines.map(({ type, label, value }) => (
-            <Row
-              key={label}
-              glyph={ENTRY_GLYPHS[type]}
-              tone={type}
-              label={label}
-              description={value}
-            />
+          {lines.map((line) => (
+            <HandOverRow key={line.label} {...line} />
           ))}
         </RowGroup>
       )}

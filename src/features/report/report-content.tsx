@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ENTRY_GLYPHS } from '@/components/entry-glyphs';
-import { RowGroup } from '@/components/row-group';
+import { Separator } from '@/components/row-group';
 import { Text } from '@/components/text';
-import type { ReportItem } from '@/domain/checkup/report-sections';
+import { TitledCard } from '@/components/titled-card';
+import type { ReportItem, ReportSection } from '@/domain/checkup/report-sections';
 import type { ReportText } from '@/domain/checkup/report-text';
-import { joinTextParts } from '@/domain/format/entry-text';
 import { SPACING } from '@/theme/spacing';
 
 import { DayTable } from './day-table';
@@ -14,12 +13,41 @@ import { DayTable } from './day-table';
 function ItemRow({ time, value, detail, note }: ReportItem): ReactElement {
   return (
     <View accessible style={styles.item}>
-      <Text variant="bodyBold">{value}</Text>
-      <Text variant="caption" color="textMuted">
-        {joinTextParts([time, detail])}
-      </Text>
+      <View style={styles.itemHeader}>
+        <Text variant="bodyBold" style={styles.value}>
+          {value}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {time}
+        </Text>
+      </View>
+      {detail !== null && (
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      )}
       {note !== null && <Text variant="caption">{note}</Text>}
     </View>
+  );
+}
+
+function SectionCard({ type, title, items, remark }: ReportSection): ReactElement {
+  return (
+    <TitledCard title={title} entryType={type} style={styles.card}>
+      <View>
+        {items.map((item, index) => (
+          <View key={index}>
+            {index > 0 && <Separator />}
+            <ItemRow {...item} />
+          </View>
+        ))}
+        {remark !== null && (
+          <Text color="textMuted" style={styles.remark}>
+            {remark}
+          </Text>
+        )}
+      </View>
+    </TitledCard>
   );
 }
 
@@ -34,40 +62,34 @@ export function ReportContent({ text }: { text: ReportText }): ReactElement {
           {text.birthText}
         </Text>
       </View>
-      <DayTable
-        title="Feeding"
-        glyph={ENTRY_GLYPHS.nursing}
-        tone="nursing"
-        dayLabels={text.dayLabels}
-        columns={text.feedingColumns}
-      />
-      <DayTable
-        title="Diapers and sleep"
-        glyph={ENTRY_GLYPHS.diaper}
-        tone="diaper"
-        dayLabels={text.dayLabels}
-        columns={text.diaperAndSleepColumns}
-      />
+      <TitledCard title="Feeding" entryType="nursing" style={styles.card}>
+        <DayTable dayLabels={text.dayLabels} columns={text.feedingColumns} />
+      </TitledCard>
+      <TitledCard title="Diapers and sleep" entryType="diaper" style={styles.card}>
+        <DayTable dayLabels={text.dayLabels} columns={text.diaperAndSleepColumns} />
+      </TitledCard>
+      {text.sections.map((section) => (
+        <SectionCard key={section.type} {...section} />
+      ))}
       <Text variant="caption" color="textMuted" style={styles.inset}>
         {text.legend}
       </Text>
-      {text.sections.map(({ title, items, remark }) => (
-        <RowGroup key={title} title={title}>
-          {items.map((item, index) => (
-            <ItemRow key={index} {...item} />
-          ))}
-          {remark !== null && (
-            <Text color="textMuted" style={styles.item}>
-              {remark}
-            </Text>
-          )}
-        </RowGroup>
-      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.xs },
-  item: { paddingVertical: SPACING.md },
+  // The narrow margin gives the feeding table room for its five columns on a small phone.
+  card: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm, gap: 0 },
+  item: { paddingVertical: SPACING.sm },
+  itemHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { flexShrink: 1 },
+  remark: { paddingVertical: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from '@/components/charts/bar-chart';
 import { useFormatter } from '@/components/environment';
 import { Text } from '@/components/text';
+import { TitledCard } from '@/components/titled-card';
 import { MS_PER_HOUR } from '@/domain/duration';
 import type { EntryType } from '@/domain/entry';
 import { hasData, type Insights } from '@/domain/insights/insights';
@@ -17,7 +18,6 @@ import type { Metric } from '@/domain/insights/metrics';
 import { convertToMl, type VolumeUnit } from '@/domain/units';
 import { SPACING } from '@/theme/spacing';
 
-import { ChartCard } from './chart-card';
 import { getDayLabels } from './day-labels';
 import { Readout } from './readout';
 import { useSelectedDay } from './use-selected-day';
@@ -107,7 +107,7 @@ function DailyChart({ insights: { days }, metric }: MetricProps): ReactElement {
 }
 
 interface MetricCardProps extends MetricProps {
-  isSample?: boolean;
+  badgeText?: string;
   /** Further readouts, below the selected day's. */
   children?: ReactNode;
 }
@@ -115,11 +115,11 @@ interface MetricCardProps extends MetricProps {
 export function MetricCard({
   insights,
   metric,
-  isSample,
+  badgeText,
   children,
 }: MetricCardProps): ReactElement {
   return (
-    <ChartCard {...METRIC_HEADINGS[metric]} isSample={isSample}>
+    <TitledCard {...METRIC_HEADINGS[metric]} badgeText={badgeText}>
       {hasData(insights, metric) ? (
         <>
           <Average insights={insights} metric={metric} />
@@ -132,7 +132,7 @@ export function MetricCard({
           entry.
         </Text>
       )}
-    </ChartCard>
+    </TitledCard>
   );
 }
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/components/environment';
 import { Text } from '@/components/text';
+import { TitledCard } from '@/components/titled-card';
 import { formatCount } from '@/domain/format/count-text';
 import type { RhythmDay } from '@/domain/insights/daily-rhythm';
 import { formatRhythmTimes, NO_DATA_TEXT } from '@/domain/insights/insights-text';
 import { SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
-import { ChartCard } from './chart-card';
 import { Readout } from './readout';
 import { RhythmChart } from './rhythm-chart';
 import { useSelectedDay } from './use-selected-day';
@@ -30,15 +30,15 @@ function formatRhythmCounts({ sleeps, feeds }: RhythmDay): string {
 
 interface RhythmCardProps {
   days: readonly RhythmDay[];
-  isSample?: boolean;
+  badgeText?: string;
 }
 
-export function RhythmCard({ days, isSample }: RhythmCardProps): ReactElement {
+export function RhythmCard({ days, badgeText }: RhythmCardProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { day, index, dateText, selectIndex } = useSelectedDay(days);
   return (
-    <ChartCard title="Daily rhythm" isSample={isSample}>
+    <TitledCard title="Daily rhythm" badgeText={badgeText}>
       <View aria-hidden style={styles.legend}>
         {LEGEND_ITEMS.map(({ label, color, width }) => (
           <View key={label} style={styles.legendItem}>
@@ -59,7 +59,7 @@ export function RhythmCard({ days, isSample }: RhythmCardProps): ReactElement {
         }}
       />
       <Readout label={dateText} value={formatRhythmCounts(day)} />
-    </ChartCard>
+    </TitledCard>
   );
 }
 

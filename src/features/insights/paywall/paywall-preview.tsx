@@ -16,6 +16,8 @@ import { useTheme } from '@/theme/theme';
 import { MetricCard } from '../cards/metric-card';
 import { RhythmCard } from '../cards/rhythm-card';
 
+const SAMPLE_BADGE_TEXT = 'Sample data';
+
 export function PaywallHero(): ReactElement {
   const { hasLargeText } = useTheme();
   return (
@@ -41,8 +43,8 @@ export function PaywallPreview(): ReactElement {
   const insights = useMemo(() => createSampleInsights(today, timeZone), [timeZone, today]);
   return (
     <>
-      <RhythmCard days={insights.rhythm} isSample />
-      <MetricCard insights={insights} metric="sleepMs" isSample />
+      <RhythmCard days={insights.rhythm} badgeText={SAMPLE_BADGE_TEXT} />
+      <MetricCard insights={insights} metric="sleepMs" badgeText={SAMPLE_BADGE_TEXT} />
       <RowGroup footnote="The contraction timer, all tracking, History and export are free, with or without Insights.">
         <Row glyph={ENTRY_GLYPHS.sleep} tone="sleep" label="Sleep per day and the longest sleep" />
         <Row glyph={ENTRY_GLYPHS.nursing} tone="nursing" label="Feeds and the daily rhythm" />
