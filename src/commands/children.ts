@@ -2,7 +2,7 @@ import { getLocalDate } from '@/domain/calendar';
 import type { Child } from '@/domain/child';
 import { type ChildDetails, validateChild } from '@/domain/child-validation';
 import { PROFILE_ID } from '@/domain/profile';
-import { getNextUpdatedAt, type StoredRecord, type Tombstone } from '@/domain/stored-record';
+import { createTombstone, getNextUpdatedAt } from '@/domain/stored-record';
 import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
@@ -13,16 +13,13 @@ function assertValidChild({ clock, localization }: CommandContext, details: Chil
   assertNoIssues(validateChild(details, today));
 }
 
-async function getChild({ database }: CommandContext, childId: string): Promise<Child> {
-  const child = await database.children.findById(childId);
+export async function getChild({ database }: CommandContext, childId: string): Promise<Child> {
+  // Unlike `findById`, `findAll` is served from memory, and every entry write calls this.
+  const child = (await database.children.findAll()).find(({ id }) => id === childId);
   if (!child) {
     throw new Error(`no child has childId ${childId}`);
   }
   return child;
-}
-
-function createTombstone(record: StoredRecord, now: number): Tombstone {
-  return { id: record.id, deletedAt: getNextUpdatedAt(record, now) };
 }
 
 /** A null `childId` selects the pregnancy. */

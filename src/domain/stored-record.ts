@@ -17,3 +17,20 @@ export interface Tombstone {
 export function getNextUpdatedAt(record: StoredRecord, now: number): number {
   return Math.max(now, record.updatedAt + 1);
 }
+
+export function createTombstone(record: StoredRecord, now: number): Tombstone {
+  return { id: record.id, deletedAt: getNextUpdatedAt(record, now) };
+}
+
+/** Returns a serialization that does not depend on the order in which fields were assigned. */
+export function serializeRecord(record: object): string {
+  return JSON.stringify(record, Object.keys(record).sort());
+}
+
+export function areRecordsEqual<T extends object>(first: T, second: T): boolean {
+  const fields = Object.keys(first) as (keyof T)[];
+  const isShallowEqual =
+    fields.length === Object.keys(second).length &&
+    fields.every((field) => first[field] === second[field]);
+  return isShallowEqual || serializeRecord(first) === serializeRecord(second);
+}

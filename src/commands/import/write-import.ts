@@ -1,4 +1,5 @@
 import type { Child } from '@/domain/child';
+import { MS_PER_DAY } from '@/domain/duration';
 import type { Entry } from '@/domain/entry';
 import { PROFILE_ID } from '@/domain/profile';
 
@@ -9,6 +10,12 @@ import { reconcileSessions } from './reconcile-sessions';
 import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 import type { NewEntry } from './select-new-entries';
 
+/**
+ * Two phones that import one file store the same ids. Backdating keeps their imports in order, and
+ * lets any edit or deletion win a backup merge against a copy that was imported after it.
+ */
+const IMPORT_BACKDATE_MS = 20 * 365 * MS_PER_DAY;
+
 /** A record that replaces a tombstone must be the later change in a backup merge. */
 function getUpdatedAt(changedAt: number, deletedAt: number | null | undefined): number {
   return Math.max(changedAt, (deletedAt ?? 0) + 1);
@@ -18,13 +25,14 @@ async function writeNewChildren(
   { database, clock }: CommandContext,
   children: readonly Child[],
 ): Promise<void> {
+  const changedAt = clock.getNow() - IMPORT_BACKDATE_MS;
   const storedChildren = await database.children.findAll();
   const tombstones = await database.children.findTombstones();
   const newChildren = children
     .filter((child) => !storedChildren.some(({ id }) => id === child.id))
     .map((child) => {
       const tombstone = tombstones.find(({ id }) => id === child.id);
-      return { ...child, updatedAt: getUpdatedAt(clock.getNow(), tombstone?.deletedAt) };
+      return { ...child, updatedAt: getUpdatedAt(changedAt, tombstone?.deletedAt) };
     });
   await database.children.write(newChildren);
 }
@@ -49,8 +57,8 @@ async function writeEntries(
   newEntries: readonly NewEntry[],
 ): Promise<void> {
   const { database, clock } = context;
-  // This app's own entries keep their ids, so their originals must win a later backup merge.
-  const changedAt = source === 'newborn' ? 0 : clock.getNow();
+  // This app's own entries keep their ids, so even an imported original must win a backup merge.
+  const changedAt = source === 'newborn' ? 0 : clock.getNow() - IMPORT_BACKDATE_MS;
   const entries: Entry[] = newEntries.map(({ id, draft, deletedAt }) => ({
     ...draft,
     id,

@@ -3,7 +3,7 @@ import type { Contraction } from '@/domain/entry';
 import { findOpenContraction, isTooShort } from '@/domain/labor/contractions';
 import { createActiveSession, deriveSession, isSessionEmpty } from '@/domain/labor/session-rules';
 import { createDefaultProfile } from '@/domain/profile';
-import { getNextUpdatedAt } from '@/domain/stored-record';
+import { areRecordsEqual, createTombstone, getNextUpdatedAt } from '@/domain/stored-record';
 
 import type { CommandContext } from '../command-runner';
 import { leaveLaborStage } from './labor-stage';
@@ -13,22 +13,19 @@ type SessionChanges = Partial<
   Pick<ContractionSession, 'status' | 'endedAt' | 'pattern' | 'watersBrokeAt'>
 >;
 
-function hasSameValues(first: ContractionSession, second: ContractionSession): boolean {
-  const fields = Object.keys(first) as (keyof ContractionSession)[];
-  return fields.every((field) => first[field] === second[field]);
-}
-
 /** Ends `contraction` at `endAt`, or deletes it when that would make it too short to count. */
 async function closeContraction(
   { database, clock }: CommandContext,
   contraction: Contraction,
   endAt: number,
 ): Promise<void> {
-  const changedAt = getNextUpdatedAt(contraction, clock.getNow());
+  const now = clock.getNow();
   if (isTooShort({ startAt: contraction.startAt, endAt })) {
-    await database.entries.write([], [{ id: contraction.id, deletedAt: changedAt }]);
+    await database.entries.write([], [createTombstone(contraction, now)]);
   } else {
-    await database.entries.write([{ ...contraction, endAt, updatedAt: changedAt }]);
+    await database.entries.write([
+      { ...contraction, endAt, updatedAt: getNextUpdatedAt(contraction, now) },
+    ]);
   }
 }
 
@@ -67,8 +64,12 @@ export async function updateSession(
     }
     return { ...session, updatedAt };
   }
-  if (!hasSameValues(session, storedSession)) {
-    await database.sessions.write([{ ...session, updatedAt }]);
+  if (!areRecordsEqual(session, storedSession)) {
+    // A backup merge recomputes derived fields, so they must not override the other phone's change.
+    const isOnlyDerived = areRecordsEqual(changedSession, storedSession);
+    await database.sessions.write([
+      { ...session, updatedAt: isOnlyDerived ? storedSession.updatedAt + 1 : updatedAt },
+    ]);
   }
   return null;
 }
@@ -80,8 +81,11 @@ async function createEndedSession(context: CommandContext, sessionId: string): P
   const { pattern } = profile ?? createDefaultProfile(localization.getSettings(), now);
   const session = { ...createActiveSession(sessionId, pattern, now), status: 'ended' as const };
   const contractions = await settleContractions(context, session);
-  if (contractions.length > 0) {
-    await database.sessions.write([deriveSession(session, contractions)]);
+  const [firstContraction] = contractions;
+  if (firstContraction) {
+    // Dated like its contractions, the session of an import loses a backup merge to its original.
+    const { updatedAt } = firstContraction;
+    await database.sessions.write([{ ...deriveSession(session, contractions), updatedAt }]);
   }
 }
 

@@ -1,22 +1,14 @@
-import type { StoredRecord, Tombstone } from '../stored-record';
+import {
+  areRecordsEqual,
+  serializeRecord,
+  type StoredRecord,
+  type Tombstone,
+} from '../stored-record';
 
 /** The contents of one collection. An id occurs at most once across both arrays. */
 export interface RecordSet<T extends StoredRecord> {
   records: readonly T[];
   tombstones: readonly Tombstone[];
-}
-
-/** Returns a serialization that does not depend on the order in which fields were assigned. */
-function serializeRecord(record: object): string {
-  return JSON.stringify(record, Object.keys(record).sort());
-}
-
-function areRecordsEqual<T extends object>(first: T, second: T): boolean {
-  const fields = Object.keys(first) as (keyof T)[];
-  const isShallowEqual =
-    fields.length === Object.keys(second).length &&
-    fields.every((field) => first[field] === second[field]);
-  return isShallowEqual || serializeRecord(first) === serializeRecord(second);
 }
 
 /** Returns the record with the later change. A tie is broken by content, so order is irrelevant. */
