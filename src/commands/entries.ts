@@ -1,9 +1,10 @@
 import type { ContractionSession } from '@/domain/contraction-session';
 import { type Entry, type EntryDraft, isOpenTimer } from '@/domain/entry';
 import { validateEntry, validateEntryValues } from '@/domain/entry-validation';
-import { getNextUpdatedAt, type StoredRecord } from '@/domain/stored-record';
+import { createTombstone, getNextUpdatedAt, type StoredRecord } from '@/domain/stored-record';
 import { assertNoIssues, ValidationError } from '@/domain/validation';
 
+import { getChild } from './children';
 import type { CommandContext } from './command-runner';
 import { reconcileSession } from './labor/reconcile-session';
 import { restoreSession } from './labor/restore-session';
@@ -25,7 +26,15 @@ async function assertNoOtherOpenTimer({ database }: CommandContext, entry: Entry
   }
 }
 
+/** An Undo or an open form can outlive its child, and nothing would show an entry without one. */
+async function assertChildExists(context: CommandContext, { childId }: Entry): Promise<void> {
+  if (childId !== null) {
+    await getChild(context, childId);
+  }
+}
+
 async function writeEntry(context: CommandContext, entry: Entry): Promise<void> {
+  await assertChildExists(context, entry);
   await assertNoOtherOpenTimer(context, entry);
   await context.database.entries.write([entry]);
   if (entry.type === 'contraction') {
@@ -69,9 +78,9 @@ export async function updateEntry<Draft extends EntryDraft>(
 /** Deletes the entry that has `id` and returns the value to pass to `restoreEntry` for Undo. */
 export async function deleteEntry(context: CommandContext, id: string): Promise<RestorableEntry> {
   const entry = await getEntry(context, id);
-  const deletedAt = getNextUpdatedAt(entry, context.clock.getNow());
-  await context.database.entries.write([], [{ id, deletedAt }]);
-  const deletedEntry = { ...entry, updatedAt: deletedAt };
+  const tombstone = createTombstone(entry, context.clock.getNow());
+  await context.database.entries.write([], [tombstone]);
+  const deletedEntry = { ...entry, updatedAt: tombstone.deletedAt };
   const discardedSession =
     entry.type === 'contraction' ? await reconcileSession(context, entry.sessionId) : null;
   return discardedSession ? { ...deletedEntry, discardedSession } : deletedEntry;

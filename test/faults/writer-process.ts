@@ -12,7 +12,7 @@ import type { SqliteDriver, SqlValue } from '@/services/sqlite-driver';
 import { startAppRuntime } from '@/state/app-runtime';
 import { createSeededRandom } from '@dev/sample-data/seeded-random';
 
-import { CHILD_ID, createMedicineDose } from '../factories';
+import { CHILD_ID, createChild, createMedicineDose } from '../factories';
 import { createFakeClock } from '../fake-clock';
 import { createFakeLocalization } from '../fake-localization';
 import { createNodeSqliteDriver } from '../node-sqlite-driver';
@@ -98,6 +98,7 @@ async function runCommandsUntilKilled(): Promise<never> {
     createId: randomUUID,
     sqliteDriver: createKillingDriver(),
   });
+  await runtime.database.children.write([createChild()]);
   for (;;) {
     clock.advance(MS_PER_MINUTE);
     const command = random.getBoolean(0.04) ? writeBulk : random.pickItem(TAP_COMMANDS);

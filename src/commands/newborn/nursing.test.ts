@@ -2,6 +2,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/duration';
 import { createCommandContext, type TestCommandContext } from '@test/command-context';
 import { CHILD_ID } from '@test/factories';
 import { DEFAULT_NOW } from '@test/instants';
+import { createTwinsData } from '@test/newborn-data';
 
 import { createCommandRunner } from '../command-runner';
 import { restoreEntry } from '../entries';
@@ -17,7 +18,7 @@ import { moveTimerStart } from './open-timers';
 let context: TestCommandContext;
 
 beforeEach(async () => {
-  context = await createCommandContext();
+  context = await createCommandContext(createTwinsData());
 });
 
 function advanceMinutes(minutes: number): void {

@@ -1,12 +1,13 @@
 import { createCommandContext } from '@test/command-context';
 import { CHILD_ID, createBottleFeed, createPumpSession } from '@test/factories';
 import { DEFAULT_NOW } from '@test/instants';
+import { createNewbornData } from '@test/newborn-data';
 
 import { logBottleFeed, logDiaper, logPumpSession } from './quick-log';
 
 describe('logBottleFeed', () => {
   it('stores the amount and contents of an earlier bottle at the current time', async () => {
-    const context = await createCommandContext();
+    const context = await createCommandContext(createNewbornData());
 
     await logBottleFeed(context, CHILD_ID, createBottleFeed({ amountMl: 75, contents: 'formula' }));
 
@@ -22,7 +23,7 @@ describe('logBottleFeed', () => {
   });
 
   it('copies neither the note nor the import of the earlier bottle', async () => {
-    const context = await createCommandContext();
+    const context = await createCommandContext(createNewbornData());
     const earlierBottle = createBottleFeed({ note: 'Spat up', importId: 'import-1' });
 
     const bottle = await logBottleFeed(context, CHILD_ID, earlierBottle);
@@ -31,7 +32,7 @@ describe('logBottleFeed', () => {
   });
 
   it('rejects an amount above 500 ml', async () => {
-    const context = await createCommandContext();
+    const context = await createCommandContext(createNewbornData());
 
     await expect(
       logBottleFeed(context, CHILD_ID, { amountMl: 620, contents: null }),
@@ -41,7 +42,7 @@ describe('logBottleFeed', () => {
 
 describe('logPumpSession', () => {
   it('stores the values of an earlier session for the parent', async () => {
-    const context = await createCommandContext();
+    const context = await createCommandContext(createNewbornData());
     const values = { leftMl: 70, rightMl: 50, totalMl: 120, durationMinutes: 15 };
 
     await logPumpSession(context, createPumpSession(values));
@@ -54,7 +55,7 @@ describe('logPumpSession', () => {
 
 describe('logDiaper', () => {
   it('stores the kind at the current time', async () => {
-    const context = await createCommandContext();
+    const context = await createCommandContext(createNewbornData());
 
     await logDiaper(context, CHILD_ID, 'both');
 

@@ -2,6 +2,7 @@ import { MS_PER_HOUR } from '@/domain/duration';
 import { createCommandContext, type TestCommandContext } from '@test/command-context';
 import { CHILD_ID } from '@test/factories';
 import { DEFAULT_NOW } from '@test/instants';
+import { createTwinsData } from '@test/newborn-data';
 
 import { restoreEntry } from '../entries';
 import { moveTimerStart } from './open-timers';
@@ -10,7 +11,7 @@ import { confirmSleepContinues, endSleep, endSleepAt, startSleep } from './sleep
 let context: TestCommandContext;
 
 beforeEach(async () => {
-  context = await createCommandContext();
+  context = await createCommandContext(createTwinsData());
   await startSleep(context, CHILD_ID);
 });
 
