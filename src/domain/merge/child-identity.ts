@@ -93,10 +93,8 @@ export function getChildQuestions(local: History, incoming: History): ChildQuest
   }
 
   const candidates = excludeShared(localChildren, incomingChildren);
-  const deletedIds = new Set(local.children.tombstones.map(({ id }) => id));
-  const unknownChildren = excludeShared(incomingChildren, localChildren).filter(
-    ({ id }) => !deletedIds.has(id),
-  );
+  // This includes a child that this phone removed, since it may have been added again.
+  const unknownChildren = excludeShared(incomingChildren, localChildren);
   if (candidates.length === 0) {
     return [];
   }

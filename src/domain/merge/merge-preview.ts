@@ -14,7 +14,7 @@ export interface RecordList {
 /** What opening a backup would do to this phone. */
 export interface MergePreview {
   addedChildren: Child[];
-  addedEntryCount: number;
+  addedEntries: Entry[];
   changedEntryCount: number;
   /** Timers that are running on this phone and would be ended. */
   endedTimerCount: number;
@@ -62,7 +62,7 @@ export function previewMerge(
     addedChildren: merged.children.records.filter(
       (child) => !isAmong(child, local.children.records),
     ),
-    addedEntryCount: writtenEntries.filter(({ id }) => !localEntries.has(id)).length,
+    addedEntries: writtenEntries.filter(({ id }) => !localEntries.has(id)),
     changedEntryCount: writtenEntries.filter(
       (entry) =>
         entry.updatedAt > (localEntries.get(entry.id)?.updatedAt ?? Infinity) &&

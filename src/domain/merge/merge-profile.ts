@@ -1,7 +1,7 @@
 import { addDays } from '../calendar';
-import type { Child } from '../child';
+import { type Child, sortChildren } from '../child';
 import { findCurrentSession } from '../contraction-session';
-import { isExpecting, type Profile } from '../profile';
+import { isExpecting, type Profile, type ProfileChanges } from '../profile';
 import type { CanonicalIds } from './child-identity';
 import type { History } from './history';
 
@@ -12,18 +12,18 @@ function isChildOfPregnancy({ birthDate }: Child, { dueDate }: Profile): boolean
   return dueDate !== null && birthDate >= addDays(dueDate, -EARLIEST_BIRTH_DAYS_BEFORE_DUE);
 }
 
-function getStageFields(profile: Profile, history: History): Pick<Profile, 'stage' | 'dueDate'> {
-  const { stage, dueDate } = profile;
+/** Entering a stage selects what the command that enters it on this phone selects. */
+function getStageChanges(profile: Profile, history: History): ProfileChanges {
   if (findCurrentSession(history.sessions.records)) {
-    return { stage: 'labor', dueDate };
+    return profile.stage === 'labor' ? {} : { stage: 'labor', selectedChildId: null };
   }
-  if (
-    isExpecting(profile) &&
-    history.children.records.some((child) => isChildOfPregnancy(child, profile))
-  ) {
-    return { stage: 'newborn', dueDate: null };
+  const baby = sortChildren(history.children.records).find((child) =>
+    isChildOfPregnancy(child, profile),
+  );
+  if (isExpecting(profile) && baby) {
+    return { stage: 'newborn', dueDate: null, selectedChildId: baby.id };
   }
-  return { stage: stage === 'labor' ? 'pregnancy' : stage, dueDate };
+  return profile.stage === 'labor' ? { stage: 'pregnancy' } : {};
 }
 
 /**
@@ -44,7 +44,6 @@ export function mergeProfile(
 
   return {
     ...local,
-    ...getStageFields(local, history),
     careProviderPhoneNumber:
       local.careProviderPhoneNumber ?? incoming?.careProviderPhoneNumber ?? null,
     selectedChildId: findChildId(local.selectedChildId),
@@ -52,5 +51,6 @@ export function mergeProfile(
       const childId = findChildId(reminder.childId);
       return childId === null ? [] : [{ ...reminder, childId }];
     }),
+    ...getStageChanges(local, history),
   };
 }

@@ -121,6 +121,35 @@ describe('children', () => {
     expect(questions).toMatchObject([{ suggestedChildId: 'child-1' }]);
   });
 
+  it('asks about a removed child that was added again', () => {
+    const local = createSnapshot({
+      children: [partnerChild],
+      childTombstones: [{ id: 'child-1', deletedAt: DEFAULT_NOW }],
+    });
+
+    expect(getChildQuestions(local, createSnapshot())).toMatchObject([
+      { incomingChild: { id: 'child-1' }, suggestedChildId: 'child-9' },
+    ]);
+  });
+
+  it('brings the entries of a removed child back to the child that was added again', () => {
+    const local = createSnapshot({
+      children: [{ ...partnerChild, updatedAt: DEFAULT_NOW + 1000 }],
+      childTombstones: [{ id: 'child-1', deletedAt: DEFAULT_NOW }],
+      entryTombstones: [deletion],
+    });
+
+    const merged = openBackup(local, createSnapshot({ entries: [diaper] }), {
+      ...SAME_CHILD,
+      revivesDeletedRecords: true,
+    });
+
+    expect(merged).toMatchObject({
+      children: { records: [{ id: 'child-1', mergedIds: ['child-9'] }] },
+      entries: { records: [{ id: diaper.id, childId: 'child-1' }] },
+    });
+  });
+
   it('suggests nothing for unnamed twins', () => {
     const createTwins = (ids: string[]) =>
       createSnapshot({ children: ids.map((id) => createChild({ id, name: null })) });
@@ -192,6 +221,31 @@ describe('profile', () => {
       profile: { stage: 'newborn' },
       sessions: { records: [{ status: 'ended' }] },
     });
+  });
+
+  it('selects the baby, not an older child, when the backup has the birth', () => {
+    const olderChild = createChild({ birthDate: '2024-05-01' });
+    const baby = createChild({ id: 'child-2', birthDate: '2027-01-11', createdAt: DEFAULT_NOW });
+    const profile = createProfile({ dueDate: '2027-01-14' });
+
+    const merged = openBackup(
+      createSnapshot({ profile, children: [olderChild] }),
+      createSnapshot({ children: [olderChild, baby] }),
+    );
+
+    expect(merged.profile?.selectedChildId).toBe('child-2');
+  });
+
+  it('deselects an older child when the backup starts the labor stage', () => {
+    const children = [createChild({ birthDate: '2024-05-01' })];
+    const profile = createProfile({ dueDate: '2027-01-14', selectedChildId: 'child-1' });
+
+    const merged = openBackup(
+      createSnapshot({ profile, children }),
+      createSnapshot({ children, sessions: [createSession()], entries: [createContraction()] }),
+    );
+
+    expect(merged.profile).toMatchObject({ stage: 'labor', selectedChildId: null });
   });
 
   it('does not restart pregnancy updates that were stopped', () => {
