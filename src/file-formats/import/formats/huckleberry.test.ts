@@ -33,6 +33,7 @@ describe('Huckleberry', () => {
       'Feed,2026-11-15 02:00,2026-11-15 02:12,00:12,Null r,Breast,00:12L,',
       { leftSeconds: 720, rightSeconds: 0, lastSide: 'left' },
     ],
+    ['Feed,2026-11-15 02:00,,,00:12L,Breast,00:08R,', { leftSeconds: 720, rightSeconds: 480 }],
     [
       'Feed,2026-11-15 02:00,,,01:05R,Breast,Null l,',
       { rightSeconds: 3900, endAt: parseInstant('2026-11-15T03:05') },

@@ -35,14 +35,24 @@ function parseSideSeconds(text: string): number | null {
   return seconds;
 }
 
+/** The right side is normally in the first column, but a side's own letter takes precedence. */
+function readSides(row: Row): { leftSeconds: number | null; rightSeconds: number | null } {
+  const firstText = row.getText(START_CONDITION);
+  const secondText = row.getText(END_CONDITION);
+  const isLeftFirst = /\d\s*l$/i.test(firstText) || /\d\s*r$/i.test(secondText);
+  return {
+    leftSeconds: parseSideSeconds(isLeftFirst ? firstText : secondText),
+    rightSeconds: parseSideSeconds(isLeftFirst ? secondText : firstText),
+  };
+}
+
 function readFeed(row: Row, startAt: number): EntryValues {
   switch (row.getKeyword(START_LOCATION)) {
     case 'breast':
       return createNursingValues({
         startAt,
         endAt: row.getEndInstant('End', startAt),
-        rightSeconds: parseSideSeconds(row.getText(START_CONDITION)),
-        leftSeconds: parseSideSeconds(row.getText(END_CONDITION)),
+        ...readSides(row),
       });
     case 'bottle':
       return {
