@@ -47,7 +47,10 @@ test('combining with a partner’s backup', async ({ page }) => {
 test('restoring on a new phone', async ({ page }) => {
   await openApp(page, { path: '/restore' });
   await captureScreen(page, 'restore-new-phone');
-  await openBackup(page, createSnapshot({ entries: [createBottleFeed(), createSleep()] }));
+  await openBackup(
+    page,
+    createSnapshot({ entries: [createBottleFeed(), createDiaper(), createSleep()] }),
+  );
   await captureScreen(page, 'restore-new-phone-preview');
   await pressControl(page, 'Restore');
   await getVisibleText(page, 'Your history is here').waitFor();

@@ -1,21 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { EntryType } from '@/domain/entry';
 import { SPACING } from '@/theme/spacing';
 
 import { Card } from '../card';
+import { Separator } from '../row-group';
 import { Text } from '../text';
+import { TypeCounts } from './type-counts';
 
 interface SummaryCardProps {
   /** Names where the entries come from. */
   source: string;
   title: string;
   message: string;
-  children?: ReactNode;
+  addedEntries: readonly { type: EntryType }[];
 }
 
 /** The first card of a preview. */
-export function SummaryCard({ source, title, message, children }: SummaryCardProps): ReactElement {
+export function SummaryCard({
+  source,
+  title,
+  message,
+  addedEntries,
+}: SummaryCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
@@ -27,7 +35,12 @@ export function SummaryCard({ source, title, message, children }: SummaryCardPro
         </Text>
         <Text color="textMuted">{message}</Text>
       </View>
-      {children}
+      {addedEntries.length > 0 && (
+        <>
+          <Separator />
+          <TypeCounts entries={addedEntries} />
+        </>
+      )}
     </Card>
   );
 }

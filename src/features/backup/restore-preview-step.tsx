@@ -70,8 +70,7 @@ export function RestorePreviewStep({
   const localChildren = useChildren();
   const [revivesDeletedRecords, setRevivesDeletedRecords] = useState(false);
   const backupChildren = sortChildren(backup.children.records);
-  const revivedEntryCount = revivesDeletedRecords ? preview.revivable.entries.length : 0;
-  const addedEntryCount = preview.addedEntryCount + revivedEntryCount;
+  const { addedEntries } = preview;
   const footer = (
     <Button
       label={isMerge ? 'Combine' : 'Restore'}
@@ -82,9 +81,12 @@ export function RestorePreviewStep({
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       <SummaryCard
+        addedEntries={addedEntries}
         source={`Backup · ${formatDateTime(backup.createdAt, now)}`}
         title={
-          addedEntryCount === 0 ? 'No new entries' : `Adds ${formatEntryCount(addedEntryCount)}`
+          addedEntries.length === 0
+            ? 'No new entries'
+            : `Adds ${formatEntryCount(addedEntries.length)}`
         }
         message={
           isMerge

@@ -4,7 +4,7 @@ import { MAXIMUM_SIZE_MEGABYTES } from '@/file-formats/file-limits';
 
 const REFUSAL_MESSAGES: Record<BackupRefusalCode, string> = {
   'not-a-backup':
-    'That isn’t a backup from this app. Look for a file named “newborn‑backup” and a date. For CSV or zip files, go back and choose “Import from another app”.',
+    'That isn’t a backup from this app. Look for a file named “newborn-backup” and a date. For CSV or zip files, go back and choose “Import from another app”.',
   damaged:
     'This backup is incomplete or damaged. Copy it again, or make a new one on the other phone.',
   'newer-version':

@@ -6,15 +6,33 @@ import { useFormatter } from '@/components/environment';
 import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
+import { SummaryCard } from '@/components/step-flow/summary-card';
 import { ValueRow } from '@/components/value-row';
 import { getChildDisplayName } from '@/domain/child';
 import { formatEntryCount } from '@/domain/format/count-text';
+import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 import { useChildren } from '@/state/app-state-hooks';
 
 import { groupItems } from './group-items';
-import { NOTICE_TEXTS, SKIP_REASON_TEXTS } from './import-screen-text';
-import { PreviewSummary } from './preview-summary';
+import { formatStartRange, NOTICE_TEXTS, SKIP_REASON_TEXTS } from './import-screen-text';
 import { RowListDisclosure } from './row-list-disclosure';
+
+function PreviewSummary({ plan }: { plan: ImportPlan }): ReactElement {
+  const formatter = useFormatter();
+  const { source, startRange, newEntries } = plan;
+  return (
+    <SummaryCard
+      source={`From ${IMPORT_SOURCE_LABELS[source]}`}
+      title={newEntries.length === 0 ? 'Nothing to add' : formatEntryCount(newEntries.length)}
+      message={
+        startRange
+          ? formatStartRange(startRange, formatter)
+          : 'This export has no entries that can be imported.'
+      }
+      addedEntries={newEntries.map(({ draft }) => draft)}
+    />
+  );
+}
 
 function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { formatDate } = useFormatter();
