@@ -1,3 +1,4 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { useFormatter } from '@/components/environment';
-import { Notice } from '@/components/notice';
 import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
@@ -43,20 +43,14 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
   const birthPoint = findBirthPoint(points, child, formatter.timeZone);
   const latestPoint = points.at(-1);
   const label = MEASURE_LABELS[measure];
-  const birthWeightButton = measure === 'weightGrams' && birthPoint === null && (
-    <Button
-      label="Add birth weight"
-      variant={latestPoint ? 'neutral' : 'tinted'}
-      tone="growth"
-      size="compact"
-      onPress={() =>
-        router.push({
-          pathname: '/new-entry',
-          params: { type: 'growth', childId: child.id, date: child.birthDate },
-        })
-      }
-    />
-  );
+  const needsBirthWeight = measure === 'weightGrams' && birthPoint === null;
+
+  function openBirthWeightForm(): void {
+    router.push({
+      pathname: '/new-entry',
+      params: { type: 'growth', childId: child.id, date: child.birthDate },
+    });
+  }
 
   function formatPointDate({ entry }: GrowthPoint): string {
     return formatter.formatDate(getLocalDate(entry.startAt, formatter.timeZone), 'shortWithYear');
@@ -68,7 +62,15 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
         title={`No ${label.toLowerCase()} yet`}
         message="Add a measurement from a checkup or from home, and the chart starts here."
       >
-        {birthWeightButton}
+        {needsBirthWeight && (
+          <Button
+            label="Add birth weight"
+            variant="tinted"
+            tone="growth"
+            size="compact"
+            onPress={openBirthWeightForm}
+          />
+        )}
       </EmptyState>
     );
   }
@@ -84,13 +86,18 @@ export function GrowthContent({ child, measurements, measure }: GrowthContentPro
         </View>
         <GrowthChart points={points} measure={measure} label={label} />
       </Card>
-      {birthWeightButton && (
-        <Notice
-          tone="growth"
-          message="With a weight on the birth date, you’ll see the change since then."
-        >
-          {birthWeightButton}
-        </Notice>
+      {needsBirthWeight && (
+        <RowGroup>
+          <PressableRow
+            label="Add birth weight"
+            description="To see the change since then"
+            labelColor="growth"
+            glyph={IconPlus}
+            tone="growth"
+            hasChevron={false}
+            onPress={openBirthWeightForm}
+          />
+        </RowGroup>
       )}
       <RowGroup>
         {[...points].reverse().map((point) => (

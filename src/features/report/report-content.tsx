@@ -54,14 +54,9 @@ function SectionCard({ type, title, items, remark }: ReportSection): ReactElemen
 export function ReportContent({ text }: { text: ReportText }): ReactElement {
   return (
     <>
-      <View style={styles.inset}>
-        <Text role="heading" variant="title">
-          {text.childName}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {text.birthText}
-        </Text>
-      </View>
+      <Text variant="caption" color="textMuted" style={[styles.inset, styles.birth]}>
+        {text.birthText}
+      </Text>
       <TitledCard title="Feeding" entryType="nursing" style={styles.card}>
         <DayTable dayLabels={text.dayLabels} columns={text.feedingColumns} />
       </TitledCard>
@@ -80,6 +75,7 @@ export function ReportContent({ text }: { text: ReportText }): ReactElement {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.xs },
+  birth: { marginTop: -SPACING.sm },
   // The narrow margin gives the feeding table room for its five columns on a small phone.
   card: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm, gap: 0 },
   item: { paddingVertical: SPACING.sm },

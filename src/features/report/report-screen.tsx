@@ -9,11 +9,10 @@ import { useFormatter } from '@/components/environment';
 import { NoChildState } from '@/components/no-child-state';
 import { Screen } from '@/components/screen';
 import { BackButton, ScreenHeader } from '@/components/screen-header';
-import { SegmentedControl } from '@/components/segmented-control';
 import { usePerformAction } from '@/components/use-perform-action';
 import type { Database } from '@/database/database';
 import { readReport } from '@/database/queries/checkup';
-import { type Report, REPORT_DAY_COUNTS, type ReportDayCount } from '@/domain/checkup/report';
+import type { Report, ReportDayCount } from '@/domain/checkup/report';
 import { createReportText, type ReportText } from '@/domain/checkup/report-text';
 import { getChildDisplayName } from '@/domain/child';
 import { createReportHtml } from '@/file-formats/report/report-html';
@@ -23,8 +22,7 @@ import { useChildSwitcher } from '@/state/use-child-switcher';
 import { useLiveQuery } from '@/state/use-live-query';
 
 import { ReportContent } from './report-content';
-
-const PERIOD_CHOICES = REPORT_DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
+import { ReportHeading } from './report-heading';
 
 export function ReportScreen(): ReactElement {
   const { clock, fileSharer } = useServices();
@@ -72,10 +70,9 @@ export function ReportScreen(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       {child ? (
-        <SegmentedControl
-          label="Period"
-          choices={PERIOD_CHOICES}
-          value={dayCount}
+        <ReportHeading
+          childName={getChildDisplayName(child, children)}
+          dayCount={dayCount}
           onChange={setDayCount}
         />
       ) : (

@@ -27,10 +27,9 @@ export function PaywallHero(): ReactElement {
         <Text role="heading" variant="heading">
           See the rhythm in your days
         </Text>
-        <View>
-          <Text variant="caption">Unlock 7- and 30-day trends.</Text>
-          <Text variant="caption">Everything else stays free.</Text>
-        </View>
+        <Text variant="caption">
+          Unlock 7- and 30-day trends.{hasLargeText ? ' ' : '\n'}Everything else stays free.
+        </Text>
       </View>
     </Card>
   );
