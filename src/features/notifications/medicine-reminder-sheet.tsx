@@ -11,8 +11,8 @@ import { IconButton } from '@/components/icon-button';
 import { PickerField } from '@/components/picker-field';
 import { RowGroup } from '@/components/row-group';
 import { TextField } from '@/components/text-field';
-import { usePerformAction } from '@/components/use-perform-action';
 import type { SubmissionResult } from '@/components/use-submission';
+import { useUndoAction } from '@/components/use-undo-action';
 import { getChildDisplayName } from '@/domain/child';
 import { MINUTES_PER_HOUR } from '@/domain/duration';
 import { MAXIMUM_MEDICINE_TEXT_LENGTH } from '@/domain/entry-validation';
@@ -35,13 +35,13 @@ function getNameError(issues: readonly ValidationIssue[]): string | null {
     return null;
   }
   return issue.code === 'required'
-    ? 'Enter the name of the medicine'
-    : `Use up to ${MAXIMUM_MEDICINE_TEXT_LENGTH} characters`;
+    ? 'Enter the medicine’s name.'
+    : `Shorten this to ${MAXIMUM_MEDICINE_TEXT_LENGTH} characters.`;
 }
 
 function getTimeError(issues: readonly ValidationIssue[]): string | null {
   const hasConflict = issues.some(({ code }) => code === 'conflict');
-  return hasConflict ? 'This medicine already has a reminder at this time' : null;
+  return hasConflict ? 'This medicine already has a reminder at this time.' : null;
 }
 
 interface ReminderFormProps {
@@ -53,7 +53,7 @@ interface ReminderFormProps {
 
 function ReminderForm({ childId, childName, reminderId }: ReminderFormProps): ReactElement {
   const runCommand = useRunCommand();
-  const performAction = usePerformAction();
+  const createUndoAction = useUndoAction();
   const { showConfirmation } = useConfirmation();
   const { formatTime, timeZone } = useFormatter();
   const { requestPermission } = useNotificationPermission();
@@ -96,7 +96,7 @@ function ReminderForm({ childId, childName, reminderId }: ReminderFormProps): Re
     showConfirmation({
       message: `Reminder for ${childName} removed`,
       tone: 'medicine',
-      actions: [{ label: 'Undo', onPress: () => performAction(restoreReminder) }],
+      actions: [createUndoAction(restoreReminder)],
     });
     return 'saved';
   }

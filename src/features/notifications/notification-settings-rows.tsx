@@ -13,16 +13,16 @@ import { useChildren, useProfile } from '@/state/app-state-hooks';
 import { SPACING } from '@/theme/spacing';
 
 import { PermissionNotice } from './permission-notice';
-import { useMedicineReminders } from './use-medicine-reminders';
+import { useHasReminders } from './use-has-reminders';
 import { useNotificationPermission } from './use-notification-permission';
 
 /** The Notifications section of Settings, with its own title and card. */
 export function NotificationSettingsRows(): ReactElement {
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
-  const { areNotificationsEnabled, feedReminderMinutes } = useProfile();
+  const { areNotificationsEnabled } = useProfile();
   const hasChildren = useChildren().length > 0;
-  const hasReminders = useMedicineReminders().length > 0 || feedReminderMinutes !== null;
+  const hasReminders = useHasReminders();
   const { permission, requestPermission } = useNotificationPermission();
   const isMissingPermission = permission === 'requestable' || permission === 'denied';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { updateProfile } from '@/commands/update-profile';
-import { EmptyState } from '@/components/empty-state';
+import { NoChildState } from '@/components/no-child-state';
 import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
@@ -16,7 +16,7 @@ import { SPACING } from '@/theme/spacing';
 import { FeedReminderSection } from './feed-reminder-section';
 import { MedicineReminderSection } from './medicine-reminder-section';
 import { PermissionNotice } from './permission-notice';
-import { useMedicineReminders } from './use-medicine-reminders';
+import { useHasReminders } from './use-has-reminders';
 import { useNotificationPermission } from './use-notification-permission';
 
 function ReminderSections(): ReactElement {
@@ -25,7 +25,7 @@ function ReminderSections(): ReactElement {
   const performAction = usePerformAction();
   const children = useChildren();
   const { feedReminderMinutes } = useProfile();
-  const hasReminders = useMedicineReminders().length > 0 || feedReminderMinutes !== null;
+  const hasReminders = useHasReminders();
   const { permission, requestPermission } = useNotificationPermission();
 
   function setFeedReminder(delayMinutes: number | null): void {
@@ -74,14 +74,7 @@ export function RemindersScreen(): ReactElement {
       header={<ScreenHeader title="Reminders" leading={<BackButton />} />}
       contentStyle={styles.content}
     >
-      {hasChildren ? (
-        <ReminderSections />
-      ) : (
-        <EmptyState
-          title="No reminders yet"
-          message="Add a child in Settings to be reminded of feeds and medicine."
-        />
-      )}
+      {hasChildren ? <ReminderSections /> : <NoChildState />}
     </Screen>
   );
 }
