@@ -1,6 +1,6 @@
 import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 import IconFileText from '@tabler/icons-react-native/IconFileText';
-import IconSend from '@tabler/icons-react-native/IconSend';
+import IconMessage from '@tabler/icons-react-native/IconMessage';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -68,7 +68,7 @@ export function AddEntrySheet(): ReactElement {
           />
           <PressableRow
             label="Hand-over"
-            glyph={IconSend}
+            glyph={IconMessage}
             onPress={() => router.replace('/hand-over')}
           />
         </RowGroup>

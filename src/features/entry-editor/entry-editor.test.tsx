@@ -24,7 +24,7 @@ import {
 import { renderApp, type RenderedApp } from '@test/render-app';
 import { actAndFlush, enterText, pickDateTime, pressControl } from '@test/user-actions';
 
-function editEntry(entry: Entry, data: StoredData = createNewbornData([entry])) {
+function openEditForm(entry: Entry, data: StoredData = createNewbornData([entry])) {
   return renderApp({ ...data, url: `/edit-entry?id=${entry.id}` });
 }
 
@@ -80,7 +80,7 @@ describe('saving', () => {
   });
 
   it('reverts an edit on Undo', async () => {
-    const app = await editEntry(createBottleFeed({ amountMl: 90 }));
+    const app = await openEditForm(createBottleFeed({ amountMl: 90 }));
     await enterText('Amount', '120');
     await pressControl('Save');
 
@@ -91,7 +91,7 @@ describe('saving', () => {
 
   it('writes nothing when nothing was changed', async () => {
     const bottle = createBottleFeed();
-    const app = await editEntry(bottle);
+    const app = await openEditForm(bottle);
 
     await pressControl('Save');
 
@@ -112,7 +112,7 @@ describe('saving', () => {
   });
 
   it('asks before closing discards typed text', async () => {
-    await editEntry(createDiaper());
+    await openEditForm(createDiaper());
     await enterText('Note', 'A little rash');
 
     await pressControl('Close');
@@ -124,7 +124,7 @@ describe('saving', () => {
 
 describe('invalid input', () => {
   it.each(['620', '-5', 'a lot'])('refuses the amount "%s" and keeps it', async (text) => {
-    const app = await editEntry(createBottleFeed({ amountMl: 90 }));
+    const app = await openEditForm(createBottleFeed({ amountMl: 90 }));
 
     await enterText('Amount', text);
     await pressControl('Save');
@@ -135,7 +135,7 @@ describe('invalid input', () => {
   });
 
   it('removes the error once the value is corrected', async () => {
-    await editEntry(createBottleFeed());
+    await openEditForm(createBottleFeed());
     await enterText('Amount', '620');
     await pressControl('Save');
 
@@ -145,7 +145,7 @@ describe('invalid input', () => {
   });
 
   it('refuses a time in the future', async () => {
-    await editEntry(createDiaper());
+    await openEditForm(createDiaper());
 
     await pickDateTime('Time', '2027-01-11T14:06');
     await pressControl('Save');
@@ -154,7 +154,7 @@ describe('invalid input', () => {
   });
 
   it('refuses an end before its start', async () => {
-    await editEntry(createSleep({ startAt: parseInstant('2027-01-11T12:00') }));
+    await openEditForm(createSleep({ startAt: parseInstant('2027-01-11T12:00') }));
 
     await pickDateTime('End', '2027-01-11T11:00');
     await pressControl('Save');
@@ -165,7 +165,7 @@ describe('invalid input', () => {
 
 describe('untouched values', () => {
   it('keeps 90 ml when only the time is edited in ounces', async () => {
-    const app = await editEntry(createBottleFeed({ amountMl: 90 }));
+    const app = await openEditForm(createBottleFeed({ amountMl: 90 }));
 
     await pressControl('oz', 'radio');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3.04');
@@ -176,7 +176,7 @@ describe('untouched values', () => {
   });
 
   it('keeps 90 ml when its rounded figure in ounces is typed again', async () => {
-    const app = await editEntry(createBottleFeed({ amountMl: 90 }));
+    const app = await openEditForm(createBottleFeed({ amountMl: 90 }));
     await pressControl('oz', 'radio');
 
     await enterText('Amount', '3.0');
@@ -189,7 +189,7 @@ describe('untouched values', () => {
   it('keeps both instants of a sleep from 01:50 EDT to 01:10 EST when its note is edited', async () => {
     const startAt = parseInstant('2026-11-01T01:50-04:00');
     const endAt = parseInstant('2026-11-01T01:10-05:00');
-    const app = await editEntry(createSleep({ startAt, endAt }));
+    const app = await openEditForm(createSleep({ startAt, endAt }));
 
     await enterText('Note', 'Clocks went back');
     await pressControl('Save');
@@ -199,7 +199,7 @@ describe('untouched values', () => {
   });
 
   it('leaves an imported bottle without an amount or contents', async () => {
-    const app = await editEntry(createBottleFeed({ amountMl: null, contents: null }));
+    const app = await openEditForm(createBottleFeed({ amountMl: null, contents: null }));
 
     await enterText('Note', 'At daycare');
     await pressControl('Save');
@@ -212,7 +212,7 @@ describe('untouched values', () => {
 
 describe('a running timer', () => {
   it('starts earlier by a quick choice', async () => {
-    const app = await editEntry(createOpenSleep(getMinutesAgo(10)));
+    const app = await openEditForm(createOpenSleep(getMinutesAgo(10)));
 
     await pressControl('Start 15 min earlier');
     await pressControl('Save');
@@ -221,7 +221,7 @@ describe('a running timer', () => {
   });
 
   it('can be ended in the form', async () => {
-    const app = await editEntry(createOpenSleep(getMinutesAgo(60)));
+    const app = await openEditForm(createOpenSleep(getMinutesAgo(60)));
 
     await pressControl('Still asleep', 'switch');
     await pickDateTime('End', '2027-01-11T13:45');
@@ -231,7 +231,7 @@ describe('a running timer', () => {
   });
 
   it('stays ended when it was stopped while the form was open', async () => {
-    const app = await editEntry(createOpenSleep(getMinutesAgo(10)));
+    const app = await openEditForm(createOpenSleep(getMinutesAgo(10)));
     await enterText('Note', 'In the car');
 
     await actAndFlush(() => app.getRuntime().runCommand((context) => endSleep(context, CHILD_ID)));
@@ -241,7 +241,7 @@ describe('a running timer', () => {
   });
 
   it('keeps a side that was switched while the form was open', async () => {
-    const app = await editEntry(createOpenNursing('left', getMinutesAgo(10)));
+    const app = await openEditForm(createOpenNursing('left', getMinutesAgo(10)));
     await enterText('Note', 'Good latch');
     await app.advanceTime(2 * MS_PER_MINUTE);
 
@@ -258,7 +258,7 @@ describe('a running timer', () => {
 
 describe('deleting', () => {
   it('keeps the entry when the confirmation is cancelled', async () => {
-    const app = await editEntry(createDiaper());
+    const app = await openEditForm(createDiaper());
 
     await pressControl('Delete entry');
     await pressControl('Cancel');
@@ -267,7 +267,7 @@ describe('deleting', () => {
   });
 
   it('removes the entry and closes the form', async () => {
-    const app = await editEntry(createDiaper());
+    const app = await openEditForm(createDiaper());
 
     await pressControl('Delete entry');
     await pressControl('Delete');
@@ -278,7 +278,7 @@ describe('deleting', () => {
 
   it('restores the entry on Undo', async () => {
     const diaper = createDiaper({ note: 'A little rash' });
-    const app = await editEntry(diaper);
+    const app = await openEditForm(diaper);
     await pressControl('Delete entry');
     await pressControl('Delete');
 
@@ -301,7 +301,7 @@ describe('twins', () => {
 
   it('moves an entry to the other child', async () => {
     const diaper = createDiaper();
-    const app = await editEntry(diaper, createTwinsData([diaper]));
+    const app = await openEditForm(diaper, createTwinsData([diaper]));
 
     await pressControl('Eli', 'radio');
     await pressControl('Save');
@@ -320,7 +320,7 @@ describe('twins', () => {
 
   it('explains why a running sleep cannot move to a child who is asleep', async () => {
     const sleep = createOpenSleep(getMinutesAgo(10));
-    await editEntry(sleep, createTwinsData([sleep, createOpenSleep(getMinutesAgo(5), TWIN_ID)]));
+    await openEditForm(sleep, createTwinsData([sleep, createOpenSleep(getMinutesAgo(5), TWIN_ID)]));
 
     await pressControl('Eli', 'radio');
     await pressControl('Save');

@@ -1,5 +1,9 @@
 import { getTimeErrorMessage } from '@/components/time-error';
 import { MS_PER_MINUTE, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/domain/duration';
+import {
+  TYPED_CONTRACTION_RANGE_MS,
+  TYPED_SIDE_RANGE_SECONDS,
+} from '@/domain/editing/validate-changes';
 import type { EntryType } from '@/domain/entry';
 import {
   HEAD_CIRCUMFERENCE_RANGE_CM,
@@ -14,13 +18,14 @@ import {
 import type { Formatter } from '@/domain/format/formatter';
 import { CM_PER_INCH, convertFromMl, GRAMS_PER_KILOGRAM, GRAMS_PER_POUND } from '@/domain/units';
 import type { NumberRange, ValidationIssue } from '@/domain/validation';
-import {
-  TYPED_CONTRACTION_RANGE_MS,
-  TYPED_SIDE_RANGE_SECONDS,
-} from '@/domain/editing/validate-changes';
 
 /** Rounds the limits inward to one decimal, so that both stated values are accepted. */
-function describeRange(range: NumberRange, unitSize: number, unit: string, formatter: Formatter) {
+function describeRange(
+  range: NumberRange,
+  unitSize: number,
+  unit: string,
+  formatter: Formatter,
+): string {
   const minimum = Math.ceil((range.minimum / unitSize) * 10) / 10;
   const maximum = Math.floor((range.maximum / unitSize) * 10) / 10;
   return `from ${formatter.formatNumber(minimum, 1)} to ${formatter.formatNumber(maximum, 1)} ${unit}`;

@@ -2,13 +2,9 @@ import { router } from 'expo-router';
 
 import { saveEntryChanges, saveNewEntry, undoEntryEdit } from '@/commands/editing/save-entry';
 import { deleteEntry, restoreEntry } from '@/commands/entries';
-import {
-  type Confirmation,
-  type ConfirmationAction,
-  useConfirmation,
-} from '@/components/confirmation-context';
+import { type ConfirmationAction, useConfirmation } from '@/components/confirmation-context';
 import { useFormatter } from '@/components/environment';
-import { usePerformAction } from '@/components/use-perform-action';
+import { useUndoAction } from '@/components/use-undo-action';
 import type { EntryChanges } from '@/domain/editing/entry-changes';
 import { isEntryTemplate } from '@/domain/editing/entry-template';
 import type { Entry } from '@/domain/entry';
@@ -25,14 +21,10 @@ interface EntryWrites {
 /** Returns the editor's writes. Each shows a confirmation with Undo once it has committed. */
 export function useEntryWrites(): EntryWrites {
   const runCommand = useRunCommand();
-  const performAction = usePerformAction();
+  const createUndoAction = useUndoAction();
   const { showConfirmation } = useConfirmation();
   const formatter = useFormatter();
   const children = useChildren();
-
-  function createUndoAction(undo: () => Promise<Confirmation | void>): ConfirmationAction {
-    return { label: 'Undo', onPress: () => performAction(undo, 'Couldn’t undo') };
-  }
 
   function confirmSave(entry: Entry, actions: ConfirmationAction[]): void {
     const message = joinTextParts([
@@ -47,9 +39,7 @@ export function useEntryWrites(): EntryWrites {
     const { id } = entry;
     confirmSave(entry, [
       { label: 'Adjust', onPress: () => router.push({ pathname: '/edit-entry', params: { id } }) },
-      createUndoAction(async () => {
-        await runCommand((context) => deleteEntry(context, id));
-      }),
+      createUndoAction(() => runCommand((context) => deleteEntry(context, id))),
     ]);
     return entry;
   }
@@ -59,9 +49,12 @@ export function useEntryWrites(): EntryWrites {
     confirmSave(edit.savedEntry, [
       createUndoAction(async () => {
         const isUndone = await runCommand((context) => undoEntryEdit(context, edit));
-        return isUndone
-          ? undefined
-          : { kind: 'information', message: 'Not undone – the entry has changed again since' };
+        if (!isUndone) {
+          showConfirmation({
+            kind: 'information',
+            message: 'Not undone – the entry has changed again since',
+          });
+        }
       }),
     ]);
     return edit.savedEntry;

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { ChoiceGroup } from '@/components/choice-group';
 import { DateTimeField } from '@/components/date-time-field';
 import { ErrorText } from '@/components/error-text';
 import { TextField } from '@/components/text-field';
 import { getChildDisplayName } from '@/domain/child';
-import { MS_PER_MINUTE } from '@/domain/duration';
 import { useChildren } from '@/state/app-state-hooks';
-import { SPACING } from '@/theme/spacing';
 
 import type { EntryFormProps, EntryFormState } from '../entry-form-state';
-
-const QUICK_OFFSETS_MINUTES = [5, 15, 30];
 
 /** Assigns the entry to a child. There is no choice for the parent's entries or an only child. */
 export function ChildField({ entry, form }: EntryFormProps): ReactElement {
@@ -63,26 +57,6 @@ export function EndField({ endAt, form }: { endAt: number; form: EntryFormState 
   );
 }
 
-/** Quick choices that move the start of a running timer earlier. */
-export function EarlierStartButtons({ entry, form }: EntryFormProps): ReactElement {
-  return (
-    <View style={styles.quickChoices}>
-      {QUICK_OFFSETS_MINUTES.map((minutes) => (
-        <Button
-          key={minutes}
-          label={`−${minutes} min`}
-          accessibilityLabel={`Start ${minutes} min earlier`}
-          variant="tinted"
-          size="compact"
-          tone={entry.type}
-          style={styles.quickChoice}
-          onPress={() => form.addChanges({ startAt: entry.startAt - minutes * MS_PER_MINUTE })}
-        />
-      ))}
-    </View>
-  );
-}
-
 export function NoteField({ form }: { form: EntryFormState }): ReactElement {
   return (
     <TextField
@@ -95,8 +69,3 @@ export function NoteField({ form }: { form: EntryFormState }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  quickChoices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  quickChoice: { flexGrow: 1 },
-});

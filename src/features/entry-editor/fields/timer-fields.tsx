@@ -12,7 +12,8 @@ import { isOpenTimer, type NursingFeed, type Sleep } from '@/domain/entry';
 import type { Tone } from '@/theme/colors';
 
 import type { EntryFormProps } from '../entry-form-state';
-import { EarlierStartButtons, EndField, NoteField, StartField } from './common-fields';
+import { EndField, NoteField, StartField } from './common-fields';
+import { EarlierStartButtons } from './earlier-start-buttons';
 
 interface DurationCardProps {
   label: string;

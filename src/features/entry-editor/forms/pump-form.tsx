@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import type { Choice } from '@/components/choice-group';
 import { useFormatter } from '@/components/environment';
-import { Row } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { SegmentedControl } from '@/components/segmented-control';
-import { Text } from '@/components/text';
+import { ValueRow } from '@/components/value-row';
 import { getPumpSideChanges, getPumpTotalChanges } from '@/domain/editing/apply-changes';
 import type { PumpSession } from '@/domain/entry';
 
@@ -61,11 +60,10 @@ export function PumpForm({ entry, form }: EntryFormProps<PumpSession>): ReactEle
       )}
       <RowGroup>
         {mode === 'per-side' && (
-          <Row label="Total">
-            <Text variant="bodyBold">
-              {totalMl === null || Number.isNaN(totalMl) ? '–' : formatVolume(totalMl)}
-            </Text>
-          </Row>
+          <ValueRow
+            label="Total"
+            value={totalMl === null || Number.isNaN(totalMl) ? '–' : formatVolume(totalMl)}
+          />
         )}
         <QuantityField
           label="Duration"
