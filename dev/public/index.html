@@ -18,9 +18,12 @@
         display: flex;
       }
 
-      /* A phone draws no focus ring, and gives a switch that is on the thumb color it is passed. */
+      /* The browser's own focus ring, selection and switch colors do not appear on a phone. */
       :focus-visible {
         outline: none;
+      }
+      ::selection {
+        background: rgb(150 135 200 / 40%);
       }
       [role='switch'] [style*='rgb(0, 150, 136)'] {
         background-color: #c4b8ec !important;
