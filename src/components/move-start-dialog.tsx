@@ -6,7 +6,7 @@ import type { Tone } from '@/theme/colors';
 
 import { TimeDialog } from './time-dialog';
 
-const QUICK_OFFSETS_MINUTES = [5, 15, 30];
+export const QUICK_OFFSETS_MINUTES = [5, 15, 30];
 
 interface MoveStartDialogProps {
   title: string;

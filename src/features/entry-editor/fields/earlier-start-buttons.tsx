@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { QUICK_OFFSETS_MINUTES } from '@/components/move-start-dialog';
 import { Text } from '@/components/text';
 import { MS_PER_MINUTE } from '@/domain/duration';
 import { SPACING } from '@/theme/spacing';
 
 import type { EntryFormProps } from '../entry-form-state';
-
-const QUICK_OFFSETS_MINUTES = [5, 15, 30];
 
 /** Quick choices that move the start of a running timer earlier. */
 export function EarlierStartButtons({ entry, form }: EntryFormProps): ReactElement {
