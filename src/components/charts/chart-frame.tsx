@@ -56,9 +56,11 @@ export function ChartFrame({
   const yAxisWidth = characterCount * CHARACTER_WIDTH * labelScale + SPACING.md;
   const labelProps = { variant: 'footnote', color: 'textMuted', maximumScale: labelScale } as const;
 
-  /** A label near the start of the axis moves right, so that it does not leave the plot. */
+  /** Without a y-axis on the left, the first label moves right to stay inside its card. */
   function getLabelCenter({ position, text }: AxisLabel): number {
-    return Math.max(position * width, (text.length * CHARACTER_WIDTH * labelScale) / 2);
+    const halfWidth = (text.length * CHARACTER_WIDTH * labelScale) / 2;
+    const minimumCenter = yAxisSide === 'left' ? 0 : halfWidth - SPACING.sm;
+    return Math.max(position * width, minimumCenter);
   }
 
   return (
