@@ -9,6 +9,9 @@ import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** The limit of the `button` text variant, so that a compact label never outgrows a large one. */
+const MAXIMUM_LABEL_SCALE = 1.7;
+
 export type ButtonVariant = 'primary' | 'tinted' | 'neutral' | 'plain';
 
 export interface ButtonProps {
@@ -79,6 +82,7 @@ export function Button({
         variant={isLarge ? 'button' : 'bodyBold'}
         color={foreground}
         align="center"
+        maximumScale={MAXIMUM_LABEL_SCALE}
         style={styles.label}
       >
         {label}

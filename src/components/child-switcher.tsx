@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
@@ -8,6 +8,11 @@ import type { Choice } from './choice-group';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { usePerformAction } from './use-perform-action';
+
+/** Fits "Pregnancy" at the default text size. Tabs that would be narrower scroll instead. */
+const MINIMUM_TAB_WIDTH = 104;
+const MAXIMUM_TEXT_SCALE = 1.5;
+const TAB_GAP = SPACING.sm;
 
 interface ChildSwitcherProps {
   /** A null value stands for the pregnancy. */
@@ -22,11 +27,17 @@ export function ChildSwitcher({
   value,
   onChange,
 }: ChildSwitcherProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const performAction = usePerformAction();
   if (choices.length < 2) {
     return null;
   }
+  const availableWidth = windowWidth - 2 * SCREEN_MARGIN - TAB_GAP * (choices.length - 1);
+  const tabWidth = Math.max(
+    availableWidth / choices.length,
+    MINIMUM_TAB_WIDTH * Math.min(fontScale, MAXIMUM_TEXT_SCALE),
+  );
   return (
     <ScrollView
       horizontal
@@ -46,7 +57,7 @@ export function ChildSwitcher({
             onPress={() => performAction(() => onChange(choice.value), 'Couldn’t switch')}
             style={[
               styles.tab,
-              { backgroundColor: colors[isSelected ? 'primary' : 'surfaceMuted'] },
+              { width: tabWidth, backgroundColor: colors[isSelected ? 'primary' : 'surfaceMuted'] },
             ]}
           >
             <Text
@@ -54,7 +65,7 @@ export function ChildSwitcher({
               color={isSelected ? 'onPrimary' : 'text'}
               align="center"
               numberOfLines={1}
-              maximumScale={1.5}
+              maximumScale={MAXIMUM_TEXT_SCALE}
             >
               {choice.label}
             </Text>
@@ -67,12 +78,10 @@ export function ChildSwitcher({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
-  tabs: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  tabs: { gap: TAB_GAP, paddingHorizontal: SCREEN_MARGIN },
   tab: {
-    flexGrow: 1,
-    maxWidth: 220,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
   },
 });

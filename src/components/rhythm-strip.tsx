@@ -83,7 +83,12 @@ export function RhythmStrip({ rhythm }: { rhythm: Rhythm }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { gap: SPACING.xs },
-  track: { height: TRACK_HEIGHT, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill },
+  track: {
+    height: TRACK_HEIGHT,
+    paddingLeft: SPACING.sm,
+    paddingRight: FEED_DIAMETER + SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
   plot: { flex: 1 },
   sleep: {
     position: 'absolute',
@@ -93,12 +98,12 @@ const styles = StyleSheet.create({
     borderRadius: 5,
     opacity: 0.62,
   },
+  // A dot begins at its feed's start. Centered, it would overlap the sleep that the feed follows.
   feed: {
     position: 'absolute',
     top: (TRACK_HEIGHT - FEED_DIAMETER) / 2,
     width: FEED_DIAMETER,
     height: FEED_DIAMETER,
-    marginLeft: -FEED_DIAMETER / 2,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },

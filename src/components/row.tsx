@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   value: { flexShrink: 1 },
   // The whole row is the control.
   switch: { pointerEvents: 'none' },

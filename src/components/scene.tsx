@@ -12,8 +12,8 @@ const HALO_SCALES = [2.95, 2.25, 1.6];
 const CORNER_HALO_SCALES = [2.2, 1.6];
 /** Position as fractions of the width and the sky's height, then radius in points. */
 const STARS = [
-  [0.16, 0.42, 6],
-  [0.29, 0.24, 3],
+  [0.22, 0.44, 6],
+  [0.34, 0.2, 3],
   [0.69, 0.2, 4],
   [0.9, 0.56, 3],
 ] as const;
@@ -23,7 +23,7 @@ const CORNER_STARS = [
   [0.42, 0.88, 2.5],
   [0.68, 0.74, 3],
   [0.92, 0.2, 4],
-  [0.95, 0.55, 3],
+  [0.96, 0.48, 3],
 ] as const;
 
 function getStarPath(x: number, y: number, radius: number): string {
@@ -52,6 +52,8 @@ interface SceneProps {
   composition?: 'centered' | 'corner';
   /** Adds a last hill in this color, so that the scene blends into what is below it. */
   groundColor?: ColorName;
+  /** The height of a status bar over the scene. The moon and stars stay below it. */
+  topInset?: number;
 }
 
 /** The sky-and-hills illustration. It fills its parent, behind the siblings that follow it. */
@@ -59,6 +61,7 @@ export const Scene = memo(function Scene({
   variant,
   composition = 'centered',
   groundColor,
+  topInset = 0,
 }: SceneProps): ReactElement {
   const { colors, isDark } = useTheme();
   const gradientId = `sky${useId().replace(/\W/g, '')}`;
@@ -70,9 +73,13 @@ export const Scene = memo(function Scene({
   const horizonY = height - hillsHeight;
   const amplitude = hillsHeight * (isCorner ? 0.42 : 0.22);
   const sunRadius = Math.min(height * 0.17, width * (isCorner ? 0.087 : 0.15));
-  const sunX = width * (isCorner ? 0.78 : 0.5);
+  const sunX = width * (isCorner ? 0.84 : 0.5);
   const sunY = horizonY - (isCorner ? sunRadius * 0.35 : 0);
   const moonRadius = Math.min(height * 0.12, 21);
+  const getSkyY = (fraction: number) => topInset + (horizonY - topInset) * fraction;
+  const moonPath = isCorner
+    ? getMoonPath(width * 0.87, getSkyY(0.73), moonRadius)
+    : getMoonPath(width * 0.83, getSkyY(0.34), moonRadius);
 
   return (
     <View
@@ -107,9 +114,9 @@ export const Scene = memo(function Scene({
           <Path
             fill={sceneColors.moon}
             d={[
-              getMoonPath(width * 0.83, horizonY * (isCorner ? 0.73 : 0.36), moonRadius),
+              moonPath,
               ...(isCorner ? CORNER_STARS : STARS).map(([x, y, radius]) =>
-                getStarPath(width * x, horizonY * y, radius),
+                getStarPath(width * x, getSkyY(y), radius),
               ),
             ].join('')}
           />

@@ -56,6 +56,7 @@ export function Screen({
             <ScrollView
               ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
+              style={footer ? styles.aboveFooter : null}
               contentContainerStyle={[styles.content, !isFullBleed && styles.margin, contentStyle]}
             >
               {children}
@@ -74,6 +75,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  // Ends level with the confirmation bar, so that no strip of content shows beneath the bar.
+  aboveFooter: { marginBottom: SPACING.xs },
   content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   margin: { paddingHorizontal: SCREEN_MARGIN },
   footer: {

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: ROW_HEIGHT,
   },
-  stackedField: { paddingTop: SPACING.md },
+  stackedField: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   inlineValueRow: { flex: 1 },
   input: { flex: 1 },
