@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createChild, createProfile } from '@test/factories';
+import { createLaborData, createOpenContraction, LABOR_NOW } from '@test/labor-data';
 
 import { enterText, openApp, pickDateTime, pressControl } from '../support/app';
 import { captureScreen } from '../support/screenshots';
@@ -63,6 +64,14 @@ test('home beside an older child', async ({ page }) => {
   const children = [createChild({ birthDate: '2025-06-02' })];
   await openApp(page, { data: { profile: createProfile({ dueDate: '2027-07-20' }), children } });
   await captureScreen(page, 'pregnancy-older-child');
+});
+
+test('home in labor without a due date', async ({ page }) => {
+  const data = createLaborData([createOpenContraction(20_000)]);
+  const profile = createProfile({ stage: 'labor' });
+  await openApp(page, { data: { ...data, profile }, now: LABOR_NOW });
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'pregnancy-labor-without-due-date');
 });
 
 test('home in labor', async ({ page }) => {

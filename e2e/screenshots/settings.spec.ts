@@ -7,7 +7,7 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings-top');
   await getControl(page, 'Back up').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-middle');
-  await getControl(page, 'Delete all data').scrollIntoViewIfNeeded();
+  await getControl(page, 'Delete all data').evaluate((row) => row.scrollIntoView());
   await captureScreen(page, 'settings-bottom');
   await pressControl(page, 'Delete all data');
   await pressControl(page, 'Delete everything');

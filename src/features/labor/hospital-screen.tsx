@@ -55,7 +55,7 @@ export function HospitalScreen(): ReactElement {
   return (
     <Screen isFullBleed footer={footer}>
       <View style={[styles.scene, { minHeight: topInset + MINIMUM_SCENE_HEIGHT }]}>
-        <Scene variant="dawn" groundColor="background" />
+        <Scene variant="dawn" groundColor="background" topInset={topInset} />
         <View style={[styles.backButton, { top: topInset + SPACING.xs }]}>
           <BackButton />
         </View>

@@ -41,7 +41,7 @@ function getStatusText(
 
 /** Shows the current session on Home and leads back to it. Renders nothing without a session. */
 export function LiveSessionCard(): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const session = useAppState((state) => state.currentSession);
   const contractions = useAppState((state) => state.contractions);
   if (!session) {
@@ -59,18 +59,20 @@ export function LiveSessionCard(): ReactElement | null {
       onPress={() => router.navigate(isAtHospital ? '/hospital' : '/timer')}
       style={[styles.card, { backgroundColor: colors.contractionSurface }]}
     >
-      <Icon
-        glyph={isAtHospital ? IconBuildingHospital : ENTRY_GLYPHS.contraction}
-        color="contraction"
-        size={28}
-      />
+      {!hasLargeText && (
+        <Icon
+          glyph={isAtHospital ? IconBuildingHospital : ENTRY_GLYPHS.contraction}
+          color="contraction"
+          size={28}
+        />
+      )}
       <View style={styles.texts}>
         <LiveText
           variant="heading"
-          maximumScale={1.3}
+          maximumScale={1.2}
           getText={(now) => getStatusText(session, contractions, now)}
         />
-        <Text variant="captionBold" color="contraction" maximumScale={1.5}>
+        <Text variant="captionBold" color="contraction" maximumScale={1.3}>
           {details}
         </Text>
       </View>

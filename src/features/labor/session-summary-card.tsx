@@ -11,12 +11,14 @@ import { usePerformAction } from '@/components/use-perform-action';
 import { formatSummaryText, getSummaryLines } from '@/domain/labor/labor-text';
 import { useServices } from '@/state/app-context';
 import { SPACING } from '@/theme/spacing';
+import { useTheme } from '@/theme/theme';
 
 import { useLaborState } from './use-labor-state';
 
 /** The facts of the current session, to read out or share. */
 export function SessionSummaryCard({ title }: { title: string }): ReactElement {
   const { fileSharer } = useServices();
+  const { hasLargeText } = useTheme();
   const formatter = useFormatter();
   const performAction = usePerformAction();
   const snapshot = { ...useLaborState(), now: useNowEachMinute() };
@@ -27,7 +29,7 @@ export function SessionSummaryCard({ title }: { title: string }): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasLargeText && styles.largeTextCard]}>
       <View style={styles.header}>
         <Text role="heading" variant="bodyBold">
           {title}
@@ -55,6 +57,7 @@ export function SessionSummaryCard({ title }: { title: string }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  largeTextCard: { paddingTop: SPACING.md },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -68,5 +68,5 @@ export function NewbornHomeScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -14,10 +14,21 @@ import { SPACING } from '@/theme/spacing';
 
 import type { HomeSlots } from './home-slots';
 
+const IDLE_TEXT = {
+  title: 'Here if you need it',
+  message: 'There’s nothing you have to do. Anything you saved is still in History.',
+};
+/** During a session, "nothing you have to do" would read as advice to wait. */
+const SESSION_TEXT = {
+  title: 'One breath at a time',
+  message: 'You can call your doctor or midwife at any time.',
+};
+
 /** Home without a due date. It can follow a loss, so it shows no baby and asks for nothing. */
 export function NeutralHome({ sessionCard, switcher }: HomeSlots): ReactElement {
   const { formatDate } = useFormatter();
   const today = useToday();
+  const { title, message } = sessionCard ? SESSION_TEXT : IDLE_TEXT;
   const footer = sessionCard ?? (
     <Button
       label="Contraction timer"
@@ -39,10 +50,10 @@ export function NeutralHome({ sessionCard, switcher }: HomeSlots): ReactElement 
         </View>
         <View style={styles.message}>
           <Text variant="heading" align="center">
-            Here if you need it
+            {title}
           </Text>
           <Text color="textMuted" align="center">
-            There’s nothing you have to do. Anything you saved is still in History.
+            {message}
           </Text>
         </View>
       </Card>

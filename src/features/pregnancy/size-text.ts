@@ -38,7 +38,7 @@ function formatRoundedWeight(weightGrams: number, formatter: QuantityFormatter):
   return formatter.formatWeight(roundToMultiple(weightGrams, GRAMS_PER_OUNCE / 2));
 }
 
-/** Returns "About 38 cm head to heel · 1.2 kg", or null when `week` has no figure. */
+/** Returns "38 cm head to heel · 1.2 kg", or null when `week` has no figure. */
 export function formatFetalSize(week: number, formatter: QuantityFormatter): string | null {
   const { lengthCm, weightGrams } = getFetalSize(week);
   const parts: string[] = [];
@@ -49,5 +49,5 @@ export function formatFetalSize(week: number, formatter: QuantityFormatter): str
   if (weightGrams !== null) {
     parts.push(formatRoundedWeight(weightGrams, formatter));
   }
-  return parts.length === 0 ? null : `About ${parts.join(' · ')}`;
+  return parts.length === 0 ? null : parts.join(' · ');
 }

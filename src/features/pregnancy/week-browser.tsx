@@ -10,7 +10,7 @@ import { SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 import { getWeekContent } from './week-content';
 import { WeekRing } from './week-ring';
 
-const MINIMUM_RING_SIZE = 148;
+const MINIMUM_RING_SIZE = 112;
 
 interface WeekBrowserProps {
   week: number;

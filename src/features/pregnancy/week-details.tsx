@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { useFormatter } from '@/components/environment';
 import { IconBadge } from '@/components/icon-badge';
+import { preventBreaks } from '@/components/line-breaks';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { formatFetalSize } from './size-text';
 import { getWeekContent } from './week-content';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface WeekDetailsProps {
   week: number;
@@ -22,13 +21,12 @@ interface WeekDetailsProps {
 export function WeekDetails({ week, isCurrentWeek }: WeekDetailsProps): ReactElement {
   const { hasLargeText } = useTheme();
   const { sizeComparison, growthText, tip } = getWeekContent(week);
-  const unbreakableComparison = sizeComparison.replaceAll(' ', NO_BREAK_SPACE);
   const sizeText = formatFetalSize(week, useFormatter());
   return (
     <>
       <View style={styles.growth}>
         <Text role="heading" variant="heading" align="center">
-          About the size of {unbreakableComparison}
+          About the size of {preventBreaks(sizeComparison)}
         </Text>
         {sizeText !== null && (
           <Text variant="caption" color="textMuted" align="center">
@@ -54,7 +52,7 @@ export function WeekDetails({ week, isCurrentWeek }: WeekDetailsProps): ReactEle
 
 const styles = StyleSheet.create({
   growth: { gap: SPACING.xs },
-  growthText: { alignSelf: 'center', maxWidth: 320 },
+  growthText: { alignSelf: 'center', maxWidth: 320, marginTop: 2 },
   tipCard: { flexDirection: 'row', gap: SPACING.md },
   tipTexts: { flex: 1 },
 });

@@ -69,7 +69,11 @@ export function ContractionRow({
       <Text variant="bodyBold" style={styles.duration}>
         {formatStopwatch(durationMs)}
       </Text>
-      <Text variant="caption" color="textMuted" align="right" style={styles.interval}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        style={hasLargeText ? styles.stackedInterval : styles.interval}
+      >
         {intervalText}
       </Text>
     </Touchable>
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
   barTrack: { flex: 1 },
   bar: { height: 10, minWidth: 10, borderRadius: RADIUS.pill, opacity: 0.55 },
   duration: { fontVariant: ['tabular-nums'] },
-  interval: { minWidth: 80 },
+  interval: { minWidth: 80, textAlign: 'right' },
+  stackedInterval: { width: '100%' },
   status: { flexGrow: 1 },
 });

@@ -31,10 +31,12 @@ function Part({ name, value, caption, part }: PartProps): ReactElement {
       aria-label={`${name}: ${spokenValue}, ${part.isMet ? 'meets' : 'does not meet'} the pattern`}
       style={!hasLargeText && styles.column}
     >
-      <Text variant="heading">{value}</Text>
-      <Text variant="footnote" color="textMuted" style={styles.caption}>
-        {caption}
-      </Text>
+      <View style={[styles.texts, hasLargeText && styles.inlineTexts]}>
+        <Text variant="heading">{value}</Text>
+        <Text variant="footnote" color="textMuted">
+          {caption}
+        </Text>
+      </View>
       <View aria-hidden>
         <ProgressBar label={name} fraction={part.progress} tone="contraction" />
       </View>
@@ -82,5 +84,11 @@ const styles = StyleSheet.create({
   parts: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  caption: { flexGrow: 1, paddingBottom: 6 },
+  texts: { flexGrow: 1, paddingBottom: 6 },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
 });

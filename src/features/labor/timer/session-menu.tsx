@@ -11,7 +11,6 @@ import { PressableRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { usePerformAction } from '@/components/use-perform-action';
 import { useUndoAction } from '@/components/use-undo-action';
-import { formatRecentInstant } from '@/domain/labor/labor-text';
 import { useRunCommand } from '@/state/app-context';
 
 import { useLaborState } from '../use-labor-state';
@@ -98,7 +97,7 @@ export function SessionMenu({ step, onStepChange }: SessionMenuProps): ReactElem
         ) : (
           <PressableRow
             label="Waters broke"
-            value={formatRecentInstant(watersBrokeAt, clock.getNow(), formatter)}
+            value={formatter.formatRecentTime(watersBrokeAt, clock.getNow())}
             glyph={IconDroplet}
             tone="contraction"
             onPress={() => onStepChange('waters')}

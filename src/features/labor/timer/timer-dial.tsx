@@ -49,7 +49,7 @@ function ElapsedText({ startAt, dialSize }: ElapsedTextProps): ReactElement {
 
 function getCaption(timedContraction: Contraction | undefined): string {
   if (!timedContraction) {
-    return 'Ready when you are';
+    return 'Ready to time';
   }
   return isCompleted(timedContraction) ? 'Since last start' : 'Contraction';
 }

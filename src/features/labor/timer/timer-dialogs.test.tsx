@@ -82,6 +82,15 @@ describe('"Still going?"', () => {
     expect(screen.getByText('Still going?')).toBeOnTheScreen();
   });
 
+  it('keeps "When to call" one tap away', async () => {
+    await renderApp(forgottenData);
+
+    await pressControl('When to call');
+
+    expect(screen.getByText('You have constant, severe pain')).toBeOnTheScreen();
+    expect(screen.queryByText('Still going?')).toBeNull();
+  });
+
   it('stores the real length', async () => {
     const app = await renderApp(forgottenData);
 

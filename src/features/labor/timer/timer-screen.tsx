@@ -2,8 +2,8 @@ import IconDots from '@tabler/icons-react-native/IconDots';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect, router, useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { moveContractionStart } from '@/commands/labor/time-contraction';
 import { Button } from '@/components/button';
@@ -19,7 +19,6 @@ import { usePerformAction } from '@/components/use-perform-action';
 import { findOpenContraction, isOverdue } from '@/domain/labor/contractions';
 import { useRunCommand } from '@/state/app-context';
 import { useAppState } from '@/state/app-state-hooks';
-import { SPACING } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { ContractionButton } from './contraction-button';
@@ -55,6 +54,7 @@ function ContractionTimer(): ReactElement {
   const [menuStep, setMenuStep] = useState<MenuStep | null>(null);
   const [isMovingStart, setIsMovingStart] = useState(false);
   const [continuedContractionId, setContinuedContractionId] = useState<string | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   // Adjust opens this screen's dialogs, so a confirmation must not outlive the screen.
   useEffect(() => dismissConfirmation, [dismissConfirmation]);
@@ -66,6 +66,8 @@ function ContractionTimer(): ReactElement {
   function toggleContraction(): void {
     const tappedAt = clock.getNow();
     setIsMovingStart(false);
+    // The ring and any new call notice are above the list.
+    scrollViewRef.current?.scrollTo({ y: 0 });
     if (!openContraction) {
       performAction(() => recordStart(tappedAt, openMoveStartDialog));
     } else if (isOverdue(openContraction, tappedAt)) {
@@ -116,7 +118,7 @@ function ContractionTimer(): ReactElement {
         glyph={hasLargeText ? undefined : IconPhone}
         variant="neutral"
         size="compact"
-        style={hasLargeText && styles.largeCallButton}
+        style={styles.callButton}
         onPress={() => router.push('/when-to-call')}
       />
       <IconButton label="Timer options" glyph={IconDots} onPress={() => setMenuStep('options')} />
@@ -125,6 +127,7 @@ function ContractionTimer(): ReactElement {
   return (
     <Screen
       header={header}
+      scrollViewRef={scrollViewRef}
       footer={
         <ContractionButton isRunning={openContraction !== null} onPress={toggleContraction} />
       }
@@ -149,5 +152,5 @@ export function TimerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  largeCallButton: { flexShrink: 1, paddingHorizontal: SPACING.sm },
+  callButton: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ import { describeFeed, formatNursingStatus } from '@/domain/newborn/home-text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 
 import { openNursingScreen } from '../routes';
+import { ACTION_TEXT_MAXIMUM_SCALE } from './action-layout';
 
 const ICON_SIZE = 22;
 
@@ -65,6 +66,7 @@ export function OpenFeedRow({ feed, onDone }: OpenFeedRowProps): ReactElement {
         <LiveText
           variant="bodyBold"
           color="nursing"
+          maximumScale={ACTION_TEXT_MAXIMUM_SCALE}
           style={[styles.status, styles.tabularFigures]}
           getText={(now) => formatNursingStatus(feed, now)}
         />

@@ -1,5 +1,5 @@
-import IconPlayerPause from '@tabler/icons-react-native/IconPlayerPause';
-import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
+import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
+import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,7 +60,7 @@ function SideButton({ activity, side, onPress }: SideButtonProps): ReactElement 
       {openNursing && (
         <View style={styles.time}>
           <Icon
-            glyph={status === 'running' ? IconPlayerPause : IconPlayerPlay}
+            glyph={status === 'running' ? IconPlayerPauseFilled : IconPlayerPlayFilled}
             color="nursing"
             size={12}
           />

@@ -54,7 +54,7 @@ export function SkyPanel({ activity, onMoveSleepStart }: SkyPanelProps): ReactEl
       <LiveText
         role="heading"
         variant="title"
-        maximumScale={1.2}
+        maximumScale={1}
         getText={(now) => formatSleepStatus(activity, now)}
       />
       {openSleep ? (

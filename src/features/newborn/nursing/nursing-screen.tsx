@@ -91,6 +91,6 @@ export function NursingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.sm },
+  content: { paddingBottom: SPACING.xs },
   sides: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.xs },
 });
