@@ -24,7 +24,7 @@ const PURCHASE_FIELDS = {
   transactionDate: 0,
 } as const;
 
-export const IOS_PRODUCT: ProductSubscriptionIOS = {
+const IOS_PRODUCT: ProductSubscriptionIOS = {
   ...PRODUCT_FIELDS,
   platform: 'ios',
   type: 'subs',
@@ -51,7 +51,7 @@ function createAndroidOffer(offerTokenAndroid: string, prices: number[]): Subscr
 }
 
 /** Lists a free trial before its base plan. */
-export const ANDROID_PRODUCT: ProductSubscriptionAndroid = {
+const ANDROID_PRODUCT: ProductSubscriptionAndroid = {
   ...PRODUCT_FIELDS,
   platform: 'android',
   type: 'subs',

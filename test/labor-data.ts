@@ -8,7 +8,7 @@ import { createContraction, createProfile, createSession } from './factories';
 import { parseInstant } from './instants';
 
 /** 39 weeks, 3 days on the date of `LABOR_NOW`. */
-export const TERM_DUE_DATE = '2027-01-15';
+const TERM_DUE_DATE = '2027-01-15';
 /** One hour after the start of the default contraction series. */
 export const LABOR_NOW = parseInstant('2027-01-11T04:00');
 

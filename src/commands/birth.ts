@@ -1,12 +1,12 @@
-import { getLocalDate } from '@/domain/calendar';
 import { type Child, sortChildren } from '@/domain/child';
 import { type ChildDetails, validateChild } from '@/domain/child-validation';
-import { PROFILE_ID } from '@/domain/profile';
 import { getNextUpdatedAt } from '@/domain/stored-record';
 import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
+import { getToday } from './get-today';
 import { endCurrentSession } from './labor/end-session';
+import { readProfile } from './read-profile';
 import { updateProfile } from './update-profile';
 
 export interface ChildDraft extends ChildDetails {
@@ -57,12 +57,12 @@ export async function recordBirth(
   context: CommandContext,
   drafts: readonly ChildDraft[],
 ): Promise<void> {
-  const { database, clock, localization } = context;
+  const { database, clock } = context;
   const now = clock.getNow();
-  const today = getLocalDate(now, localization.getSettings().timeZone);
+  const today = getToday(context);
   assertNoIssues(drafts.flatMap((draft) => validateChild(draft, today)));
 
-  const profile = await database.profile.findById(PROFILE_ID);
+  const profile = await readProfile(context);
   const storedChildren = sortChildren(await database.children.findAll());
   const children = createChildRecords(drafts, storedChildren, profile?.stage === 'newborn', now);
   const firstChild = children.at(0);

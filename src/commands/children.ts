@@ -1,17 +1,12 @@
-import { getLocalDate } from '@/domain/calendar';
 import type { Child } from '@/domain/child';
 import { type ChildDetails, validateChild } from '@/domain/child-validation';
-import { PROFILE_ID } from '@/domain/profile';
 import { createTombstone, getNextUpdatedAt } from '@/domain/stored-record';
 import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
+import { getToday } from './get-today';
+import { readProfile } from './read-profile';
 import { updateProfile } from './update-profile';
-
-function assertValidChild({ clock, localization }: CommandContext, details: ChildDetails): void {
-  const today = getLocalDate(clock.getNow(), localization.getSettings().timeZone);
-  assertNoIssues(validateChild(details, today));
-}
 
 export async function getChild({ database }: CommandContext, childId: string): Promise<Child> {
   // Unlike `findById`, `findAll` is served from memory, and every entry write calls this.
@@ -28,7 +23,7 @@ export async function selectChild(context: CommandContext, childId: string | nul
 }
 
 export async function addChild(context: CommandContext, details: ChildDetails): Promise<Child> {
-  assertValidChild(context, details);
+  assertNoIssues(validateChild(details, getToday(context)));
   const now = context.clock.getNow();
   const child = { ...details, id: context.createId(), createdAt: now, updatedAt: now };
   await context.database.children.write([child]);
@@ -40,7 +35,7 @@ export async function updateChild(
   childId: string,
   details: ChildDetails,
 ): Promise<void> {
-  assertValidChild(context, details);
+  assertNoIssues(validateChild(details, getToday(context)));
   const child = await getChild(context, childId);
   const updatedAt = getNextUpdatedAt(child, context.clock.getNow());
   await context.database.children.write([{ ...child, ...details, updatedAt }]);
@@ -60,7 +55,7 @@ export async function removeChild(context: CommandContext, childId: string): Pro
     entries.map((entry) => createTombstone(entry, now)),
   );
 
-  const profile = await database.profile.findById(PROFILE_ID);
+  const profile = await readProfile(context);
   if (profile) {
     await updateProfile(context, {
       selectedChildId: profile.selectedChildId === childId ? null : profile.selectedChildId,

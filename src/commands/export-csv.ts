@@ -1,19 +1,20 @@
 import { sortChildren } from '@/domain/child';
 import type { EntryType } from '@/domain/entry';
 import { createCsvWriter } from '@/file-formats/csv-export/csv-writer';
+import type { ProgressListener } from '@/file-formats/run-batches';
 import type { OutgoingFile } from '@/services/files';
 
 import type { CommandContext } from './command-runner';
 import { visitEntryPages } from './visit-entry-pages';
 
 /**
- * Returns one CSV file per item of `types`. `onProgress` receives a fraction from 0 to 1. Running
- * it as a command keeps a write from changing the entries between two pages.
+ * Returns one CSV file per item of `types`. Running it as a command keeps a write from changing the
+ * entries between two pages.
  */
 export async function createCsvFiles(
   { database, clock, localization }: CommandContext,
   types: readonly EntryType[],
-  onProgress?: (fraction: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<OutgoingFile[]> {
   const csvContext = {
     children: sortChildren(await database.children.findAll()),

@@ -1,9 +1,10 @@
-import { getLocalDate, type IsoDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/calendar';
 import { getCurrentDueDate, validateDueDate } from '@/domain/pregnancy';
-import { PROFILE_ID } from '@/domain/profile';
 import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
+import { getToday } from './get-today';
+import { readProfile } from './read-profile';
 import { updateProfile } from './update-profile';
 
 /**
@@ -11,11 +12,9 @@ import { updateProfile } from './update-profile';
  * it on Home; existing children are kept.
  */
 export async function setDueDate(context: CommandContext, dueDate: IsoDate): Promise<void> {
-  const { database, clock, localization } = context;
-  const today = getLocalDate(clock.getNow(), localization.getSettings().timeZone);
-  const profile = await database.profile.findById(PROFILE_ID);
+  const profile = await readProfile(context);
   const currentDueDate = getCurrentDueDate(profile);
-  assertNoIssues(validateDueDate(dueDate, today, currentDueDate));
+  assertNoIssues(validateDueDate(dueDate, getToday(context), currentDueDate));
   if (currentDueDate !== null) {
     await updateProfile(context, { dueDate });
     return;

@@ -1,4 +1,4 @@
-import { type MedicineReminder, PROFILE_ID } from '@/domain/profile';
+import type { MedicineReminder } from '@/domain/profile';
 import {
   type MedicineReminderDraft,
   validateMedicineReminder,
@@ -6,15 +6,16 @@ import {
 import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from './command-runner';
+import { readProfile } from './read-profile';
 import { updateProfile } from './update-profile';
 
 /** Returns the stored reminders except `excludedId` and those of removed children. */
 async function readOtherReminders(
-  { database }: CommandContext,
+  context: CommandContext,
   excludedId: string,
 ): Promise<MedicineReminder[]> {
-  const profile = await database.profile.findById(PROFILE_ID);
-  const childIds = new Set((await database.children.findAll()).map(({ id }) => id));
+  const profile = await readProfile(context);
+  const childIds = new Set((await context.database.children.findAll()).map(({ id }) => id));
   return (profile?.medicineReminders ?? []).filter(
     ({ id, childId }) => id !== excludedId && childIds.has(childId),
   );

@@ -1,15 +1,17 @@
-import { createDefaultProfile, type Profile, PROFILE_ID, type ProfileChanges } from '@/domain/profile';
+import { createDefaultProfile, type Profile, type ProfileChanges } from '@/domain/profile';
 import { getNextUpdatedAt } from '@/domain/stored-record';
 
 import type { CommandContext } from './command-runner';
+import { readProfile } from './read-profile';
 
 /** Applies `changes` to the profile, which is created with its defaults when none is stored. */
 export async function updateProfile(
-  { database, clock, localization }: CommandContext,
+  context: CommandContext,
   changes: ProfileChanges,
 ): Promise<Profile> {
+  const { database, clock, localization } = context;
   const now = clock.getNow();
-  const storedProfile = await database.profile.findById(PROFILE_ID);
+  const storedProfile = await readProfile(context);
   const profile = storedProfile
     ? { ...storedProfile, ...changes, updatedAt: getNextUpdatedAt(storedProfile, now) }
     : { ...createDefaultProfile(localization.getSettings(), now), ...changes };

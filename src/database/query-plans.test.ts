@@ -25,7 +25,10 @@ const BY_LONG_TIMER = '_deleted=? AND isLongTimer=? AND lastAt>?';
 async function explainOperation(operation: Operation): Promise<string[]> {
   const connection = await createTemporarySqliteDriver().open();
   const steps: string[] = [];
-  async function query<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]> {
+  async function explainAndQuery<Row>(
+    sql: string,
+    parameters: readonly SqlValue[],
+  ): Promise<Row[]> {
     if (sql.startsWith('SELECT') && sql.includes('"entries-0"')) {
       const rows = await connection.query<{ detail: string }>(
         `EXPLAIN QUERY PLAN ${sql}`,
@@ -35,7 +38,9 @@ async function explainOperation(operation: Operation): Promise<string[]> {
     }
     return connection.query<Row>(sql, parameters);
   }
-  const database = await openTemporaryDatabase({ open: async () => ({ ...connection, query }) });
+  const database = await openTemporaryDatabase({
+    open: async () => ({ ...connection, query: explainAndQuery }),
+  });
   await operation(database.entries);
   return steps;
 }

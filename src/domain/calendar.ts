@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { MS_PER_DAY, MS_PER_MINUTE, type TimeRange } from './duration';
+import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE, type TimeRange } from './duration';
 import { getZone } from './time-zone';
 
 /** A calendar date in `YYYY-MM-DD` form. String order equals chronological order. */
@@ -21,6 +21,14 @@ export function isIsoDate(text: string): boolean {
 
 export function getLocalDate(instant: number, timeZone: string): IsoDate {
   return formatUtcDate(instant + getZone(timeZone).offset(instant) * MS_PER_MINUTE);
+}
+
+export function isSameLocalDate(
+  firstInstant: number,
+  secondInstant: number,
+  timeZone: string,
+): boolean {
+  return getLocalDate(firstInstant, timeZone) === getLocalDate(secondInstant, timeZone);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
@@ -51,4 +59,18 @@ export function getDaysEndingOn(lastDate: IsoDate, dayCount: number, timeZone: s
   return Array.from({ length: dayCount }, (_, index) =>
     getDay(addDays(lastDate, index + 1 - dayCount), timeZone),
   );
+}
+
+/** Returns the instant at which the wall clock in `timeZone` reads `minuteOfDay` on `date`. */
+export function getWallClockInstant(date: IsoDate, minuteOfDay: number, timeZone: string): number {
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  const minute = minuteOfDay % MINUTES_PER_HOUR;
+  return DateTime.fromISO(date, { zone: getZone(timeZone) })
+    .set({ hour, minute })
+    .toMillis();
+}
+
+export function getMinuteOfDay(instant: number, timeZone: string): number {
+  const { hour, minute } = DateTime.fromMillis(instant, { zone: getZone(timeZone) });
+  return hour * MINUTES_PER_HOUR + minute;
 }

@@ -29,7 +29,7 @@ function summarizeDays(entries: Entry[], lastDate: string, dayCount: number, tim
   return days.map((day) => summarizeDay(entries, day, LATER));
 }
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -50,7 +50,7 @@ describe('summarizeDay: sleep', () => {
 
     const summaries = summarizeDays([sleep], endDate, 2, timeZone);
 
-    expect(sum(summaries.map(({ sleepMs }) => sleepMs)) / MS_PER_HOUR).toBe(hours);
+    expect(sumValues(summaries.map(({ sleepMs }) => sleepMs)) / MS_PER_HOUR).toBe(hours);
   });
 
   it('counts 20 min from 01:50 EDT to 01:10 EST', () => {
@@ -158,7 +158,7 @@ describe('summarizeDay: properties across a daylight saving transition', () => {
 
         const summaries = summarizeDays(createSleeps(minuteRanges), '2027-03-15', 3);
 
-        expect(sum(summaries.map(({ sleepMs }) => sleepMs))).toBe(
+        expect(sumValues(summaries.map(({ sleepMs }) => sleepMs))).toBe(
           sleepMinutes.size * MS_PER_MINUTE,
         );
       }),
@@ -187,7 +187,7 @@ describe('summarizeDay: properties across a daylight saving transition', () => {
 
         const summaries = summarizeDays(feeds, '2027-03-15', 3);
 
-        expect(sum(summaries.map(({ feedCount }) => feedCount))).toBe(feeds.length);
+        expect(sumValues(summaries.map(({ feedCount }) => feedCount))).toBe(feeds.length);
       }),
     );
   });

@@ -15,7 +15,7 @@ export interface UnitPreferences {
 
 export const ML_PER_OUNCE = 29.57;
 export const GRAMS_PER_KILOGRAM = 1000;
-export const OUNCES_PER_POUND = 16;
+const OUNCES_PER_POUND = 16;
 export const GRAMS_PER_POUND = 453.59237;
 export const GRAMS_PER_OUNCE = GRAMS_PER_POUND / OUNCES_PER_POUND;
 export const CM_PER_INCH = 2.54;

@@ -73,7 +73,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
     },
   );
 
-  async function close(): Promise<void> {
+  async function closeRuntime(): Promise<void> {
     appDataQuery.stop();
     await enqueueCommand(() => database.close());
   }
@@ -81,7 +81,7 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
   await appDataQuery.waitUntilCurrent();
   const { readError } = store.getState();
   if (readError !== null) {
-    await close();
+    await closeRuntime();
     throw readError;
   }
 
@@ -98,6 +98,6 @@ export async function startAppRuntime(services: RuntimeServices): Promise<AppRun
       return appDataQuery.refresh();
     },
     showChild: (childId) => store.setState({ selectedChildId: childId }),
-    close,
+    close: closeRuntime,
   };
 }

@@ -43,7 +43,7 @@ export function observeQuery<Result>(
     pendingRead = null;
   }
 
-  function refresh(): Promise<void> {
+  function refreshResult(): Promise<void> {
     isStale = true;
     pendingRead ??= readUntilCurrent();
     return pendingRead;
@@ -51,13 +51,13 @@ export function observeQuery<Result>(
 
   const unsubscribe = database.subscribeToChanges((collectionName) => {
     if (collectionNames.includes(collectionName)) {
-      void refresh();
+      void refreshResult();
     }
   });
-  void refresh();
+  void refreshResult();
 
   return {
-    refresh,
+    refresh: refreshResult,
     waitUntilCurrent: () => pendingRead ?? Promise.resolve(),
     stop() {
       isStopped = true;

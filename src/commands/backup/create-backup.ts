@@ -1,9 +1,9 @@
-import { getLocalDate } from '@/domain/calendar';
 import { serializeBackup } from '@/file-formats/backup/backup';
+import type { ProgressListener } from '@/file-formats/run-batches';
 import type { OutgoingFile } from '@/services/files';
 
 import type { CommandContext } from '../command-runner';
-import type { ProgressListener } from '@/file-formats/run-batches';
+import { getToday } from '../get-today';
 import { readSnapshot } from './read-snapshot';
 
 export async function createBackupFile(
@@ -11,10 +11,9 @@ export async function createBackupFile(
   onProgress?: ProgressListener,
 ): Promise<OutgoingFile> {
   const createdAt = context.clock.getNow();
-  const date = getLocalDate(createdAt, context.localization.getSettings().timeZone);
   const snapshot = await readSnapshot(context, onProgress);
   return {
-    name: `newborn-backup-${date}.json`,
+    name: `newborn-backup-${getToday(context)}.json`,
     mimeType: 'application/json',
     text: serializeBackup({ ...snapshot, createdAt }),
   };

@@ -2,11 +2,11 @@ import type { Database, RecordCollection } from '@/database/database';
 import type { Entry } from '@/domain/entry';
 import type { Snapshot } from '@/domain/merge/history';
 import type { RecordSet } from '@/domain/merge/record-set';
-import { PROFILE_ID } from '@/domain/profile';
 import type { StoredRecord } from '@/domain/stored-record';
+import type { ProgressListener } from '@/file-formats/run-batches';
 
 import type { CommandContext } from '../command-runner';
-import type { ProgressListener } from '@/file-formats/run-batches';
+import { readProfile } from '../read-profile';
 import { visitEntryPages } from '../visit-entry-pages';
 
 async function readRecordSet<T extends StoredRecord>(
@@ -30,11 +30,12 @@ async function readEntries(
 
 /** Reads everything except the entitlement. Running it as a command makes the result consistent. */
 export async function readSnapshot(
-  { database }: CommandContext,
+  context: CommandContext,
   onProgress?: ProgressListener,
 ): Promise<Snapshot> {
+  const { database } = context;
   return {
-    profile: await database.profile.findById(PROFILE_ID),
+    profile: await readProfile(context),
     children: await readRecordSet(database.children),
     sessions: await readRecordSet(database.sessions),
     entries: await readEntries(database, onProgress),

@@ -1,11 +1,11 @@
 import type { EntryDraft } from '@/domain/entry';
 import { SESSION_IDLE_TIMEOUT_MS } from '@/domain/labor/session-rules';
 import type { ImportRecord, ImportSource } from '@/file-formats/import/import-result';
+import { runBatches } from '@/file-formats/run-batches';
 
 import type { ChildTarget } from './child-choices';
 import { getPortableEventKey } from './event-keys';
 import { deriveSessionId } from './import-ids';
-import { runBatches } from '@/file-formats/run-batches';
 import type { EventGroup } from './select-new-entries';
 
 interface GroupOptions {

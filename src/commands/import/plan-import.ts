@@ -7,12 +7,12 @@ import type {
   RowNotice,
   SkippedRow,
 } from '@/file-formats/import/import-result';
+import type { ProgressListener } from '@/file-formats/run-batches';
 
 import type { CommandContext } from '../command-runner';
 import { type ChildChoices, type ChildTarget, resolveChildTargets } from './child-choices';
 import { groupRecords } from './group-records';
 import { deriveImportId } from './import-ids';
-import type { ProgressListener } from '@/file-formats/run-batches';
 import { type NewEntry, selectNewEntries } from './select-new-entries';
 import { getStartRange, type StartRange } from './start-range';
 

@@ -1,13 +1,12 @@
 import type { Database } from '@/database/database';
 import type { Entry, EntryDraft } from '@/domain/entry';
 import type { ImportRecord } from '@/file-formats/import/import-result';
-import { yieldToEventLoop } from '@/file-formats/yield-to-event-loop';
+import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 
 import { visitEntryPages } from '../visit-entry-pages';
 import type { ChildTarget } from './child-choices';
 import { getLocalEventKey } from './event-keys';
 import { deriveEntryId, getUndoMarkerId } from './import-ids';
-import type { ProgressListener } from '@/file-formats/run-batches';
 
 /** The records that have one portable event key. Their drafts have their final `childId`. */
 export interface EventGroup {
@@ -35,8 +34,6 @@ interface StoredIndex {
   entriesByLocalKey: Map<string, Entry[]>;
   deletionTimesById: Map<string, number>;
 }
-
-const GROUPS_PER_YIELD = 250;
 
 function appendToMap<Item>(map: Map<string, Item[]>, key: string, item: Item): void {
   const items = map.get(key) ?? [];
@@ -146,13 +143,11 @@ export async function selectNewEntries(
 ): Promise<EntrySelection> {
   const stored = await readStoredIndex(database);
   const selections: EntrySelection[] = [];
-  for (const group of groups) {
-    selections.push(selectFromGroup(group, stored));
-    if (selections.length % GROUPS_PER_YIELD === 0) {
-      onProgress?.(selections.length / groups.length);
-      await yieldToEventLoop();
-    }
-  }
+  await runBatches(
+    groups,
+    (batch) => batch.forEach((group) => selections.push(selectFromGroup(group, stored))),
+    onProgress,
+  );
   return {
     newEntries: selections.flatMap(({ newEntries }) => newEntries),
     deletedCount: selections.reduce((sum, { deletedCount }) => sum + deletedCount, 0),

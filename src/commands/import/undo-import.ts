@@ -1,12 +1,12 @@
 import type { Database } from '@/database/database';
 import type { Entry } from '@/domain/entry';
+import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 
 import { removeChild } from '../children';
 import type { CommandContext, CommandRunner } from '../command-runner';
 import { visitEntryPages } from '../visit-entry-pages';
 import { getUndoMarkerId, isImportedChildId } from './import-ids';
 import { reconcileSessions } from './reconcile-sessions';
-import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 
 /**
  * Each tombstone is just later than the version that it deletes. In a backup merge it then does

@@ -7,8 +7,8 @@ import { assertNoIssues } from '@/domain/validation';
 
 import type { CommandContext } from '../command-runner';
 import { addEntry } from '../entries';
+import { readProfile } from '../read-profile';
 import { writeInCurrentSession } from './open-session';
-import { readProfile } from './session-records';
 
 export interface MissedContraction {
   startAt: number;

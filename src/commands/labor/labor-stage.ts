@@ -1,8 +1,8 @@
 import type { Profile } from '@/domain/profile';
 
 import type { CommandContext } from '../command-runner';
+import { readProfile } from '../read-profile';
 import { updateProfile } from '../update-profile';
-import { readProfile } from './session-records';
 
 /** Also deselects an older child, so that Home shows the pregnancy and its live session. */
 export function enterLaborStage(context: CommandContext): Promise<Profile> {

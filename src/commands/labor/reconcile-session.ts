@@ -6,8 +6,9 @@ import { createDefaultProfile } from '@/domain/profile';
 import { areRecordsEqual, createTombstone, getNextUpdatedAt } from '@/domain/stored-record';
 
 import type { CommandContext } from '../command-runner';
+import { readProfile } from '../read-profile';
 import { leaveLaborStage } from './labor-stage';
-import { readContractions, readProfile } from './session-records';
+import { readContractions } from './session-records';
 
 type SessionChanges = Partial<
   Pick<ContractionSession, 'status' | 'endedAt' | 'pattern' | 'watersBrokeAt'>

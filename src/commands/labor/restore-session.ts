@@ -2,8 +2,9 @@ import type { ContractionSession } from '@/domain/contraction-session';
 import { getNextUpdatedAt } from '@/domain/stored-record';
 
 import type { CommandContext } from '../command-runner';
+import { readProfile } from '../read-profile';
 import { enterLaborStage } from './labor-stage';
-import { readCurrentSession, readProfile } from './session-records';
+import { readCurrentSession } from './session-records';
 
 /**
  * Stores `discardedSession` again, for the Undo of its last contraction's deletion, and returns the

@@ -1,6 +1,5 @@
 import { type ContractionSession, findCurrentSession } from '@/domain/contraction-session';
 import { type Contraction, filterByType } from '@/domain/entry';
-import { type Profile, PROFILE_ID } from '@/domain/profile';
 
 import type { CommandContext } from '../command-runner';
 
@@ -16,8 +15,4 @@ export async function readContractions(
   sessionId: string,
 ): Promise<Contraction[]> {
   return filterByType(await database.entries.findBySession(sessionId), 'contraction');
-}
-
-export function readProfile({ database }: CommandContext): Promise<Profile | null> {
-  return database.profile.findById(PROFILE_ID);
 }

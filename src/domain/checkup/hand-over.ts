@@ -1,4 +1,4 @@
-import { getLocalDate } from '../calendar';
+import { getLocalDate, isSameLocalDate } from '../calendar';
 import type { ChildActivity } from '../child-activity';
 import { MS_PER_DAY } from '../duration';
 import type { Entry, EntryType, MedicineDose } from '../entry';
@@ -6,7 +6,7 @@ import { formatDuration } from '../format/duration-text';
 import { describeEntry, ENTRY_TYPE_LABELS, NURSING_SIDE_LABELS } from '../format/entry-text';
 import type { Formatter } from '../format/formatter';
 import { getNextNursingSide } from '../nursing-sides';
-import { isSameMedicine } from '../surfaces/medicine-reminder';
+import { isSameMedicine } from '../medicine-name';
 
 const NONE_TEXT = 'None logged';
 
@@ -33,14 +33,11 @@ export function getHandOverLines(
   formatter: Formatter,
 ): HandOverLine[] {
   const { lastFeed, lastDiaper, openSleep, lastCompletedSleep, openNursing } = activity;
-  const { timeZone } = formatter;
 
   function formatInstant(instant: number): string {
-    const date = getLocalDate(instant, timeZone);
-    const time = formatter.formatTime(instant);
-    return date === getLocalDate(now, timeZone)
-      ? time
-      : `${formatter.formatDate(date, 'short')}, ${time}`;
+    return isSameLocalDate(instant, now, formatter.timeZone)
+      ? formatter.formatTime(instant)
+      : formatter.formatDatedTime(instant);
   }
 
   function describeEvent(entry: Entry | null, prefix = ''): string {

@@ -24,11 +24,6 @@ export interface ReportSection {
   remark: string | null;
 }
 
-function formatInstant(instant: number, formatter: Formatter): string {
-  const date = formatter.formatDate(getLocalDate(instant, formatter.timeZone), 'short');
-  return `${date}, ${formatter.formatTime(instant)}`;
-}
-
 /** Returns the last of `items` that fit, always including `requiredItem`, in their order. */
 function selectItems<T>(items: readonly T[], requiredItem: T | undefined): T[] {
   const latestItems = items.slice(-MAXIMUM_ITEM_COUNT);
@@ -87,7 +82,7 @@ function createMedicineSection({ medicineDoses }: Report, formatter: Formatter):
     type: 'medicine',
     title: 'Medicine, last given',
     items: selectItems(groups, undefined).map(({ lastDose, doseCount }) => ({
-      time: formatInstant(lastDose.startAt, formatter),
+      time: formatter.formatDatedTime(lastDose.startAt),
       value: describeEntry(lastDose, formatter),
       detail: `${formatCount(doseCount, 'dose')} in this period`,
       note: lastDose.note,
@@ -103,7 +98,7 @@ function createTemperatureSection({ temperatures }: Report, formatter: Formatter
     type: 'temperature',
     title: 'Temperature',
     items: selectItems(temperatures, highest).map((reading) => ({
-      time: formatInstant(reading.startAt, formatter),
+      time: formatter.formatDatedTime(reading.startAt),
       value: describeEntry(reading, formatter),
       detail: reading === highest && temperatures.length > 1 ? 'Highest' : null,
       note: reading.note,

@@ -1,4 +1,4 @@
-import { isIsoDate } from '../calendar';
+import { getWallClockInstant, isIsoDate } from '../calendar';
 import { MINUTES_PER_HOUR, MS_PER_HOUR } from '../duration';
 import {
   type BottleFeed,
@@ -10,7 +10,6 @@ import {
 } from '../entry';
 import { INSTANT_RANGE } from '../entry-validation';
 import type { Stage } from '../profile';
-import { getWallClockInstant } from '../surfaces/medicine-reminder';
 
 /** The id of a template. Saving assigns a real one. */
 const TEMPLATE_ID = '';

@@ -1,5 +1,5 @@
 import type { MedicineDose } from '../entry';
-import { isSameMedicine } from '../surfaces/medicine-reminder';
+import { isSameMedicine } from '../medicine-name';
 
 export interface MedicineHistory {
   /** One child's latest doses, newest first. */

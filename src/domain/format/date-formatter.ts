@@ -1,4 +1,4 @@
-import { countDaysBetween, getLocalDate, type IsoDate } from '../calendar';
+import { countDaysBetween, getLocalDate, type IsoDate, isSameLocalDate } from '../calendar';
 import type { LocaleSettings } from '../locale-settings';
 
 const DATE_STYLE_OPTIONS = {
@@ -29,6 +29,10 @@ export interface DateFormatter {
   formatRelativeDate: (date: IsoDate, now: number) => string;
   /** "Today, 2:05 PM" */
   formatDateTime: (instant: number, now: number) => string;
+  /** "2:05 PM" today, and `formatDateTime` on another day. */
+  formatRecentTime: (instant: number, now: number) => string;
+  /** "Apr 2, 2:05 PM", for text that is read on a later day. */
+  formatDatedTime: (instant: number) => string;
 }
 
 export function createDateFormatter(settings: LocaleSettings): DateFormatter {
@@ -77,5 +81,24 @@ export function createDateFormatter(settings: LocaleSettings): DateFormatter {
     return `${formatRelativeDate(getLocalDate(instant, timeZone), now)}, ${formatTime(instant)}`;
   }
 
-  return { timeZone, formatTime, formatHour, formatDate, formatRelativeDate, formatDateTime };
+  function formatRecentTime(instant: number, now: number): string {
+    return isSameLocalDate(instant, now, timeZone)
+      ? formatTime(instant)
+      : formatDateTime(instant, now);
+  }
+
+  function formatDatedTime(instant: number): string {
+    return `${formatDate(getLocalDate(instant, timeZone), 'short')}, ${formatTime(instant)}`;
+  }
+
+  return {
+    timeZone,
+    formatTime,
+    formatHour,
+    formatDate,
+    formatRelativeDate,
+    formatDateTime,
+    formatRecentTime,
+    formatDatedTime,
+  };
 }

@@ -30,7 +30,7 @@ function roundAverage(average: number, metric: Metric, { units }: Formatter): nu
 }
 
 /** Returns "14 h 53 min", "8.6" or "210 ml". */
-export function formatMetricValue(value: number, metric: Metric, formatter: Formatter): string {
+function formatMetricValue(value: number, metric: Metric, formatter: Formatter): string {
   switch (metric) {
     case 'sleepMs':
       return formatDuration(value);

@@ -5,7 +5,7 @@ import type { PregnancyProgress } from '../pregnancy';
 import { getDurationMs, isCompleted } from './contractions';
 import { getCurrentEvaluation, PATTERN_WINDOW_MS } from './labor-pattern';
 
-export const FIRST_TERM_WEEK = 37;
+const FIRST_TERM_WEEK = 37;
 const FREQUENT_CONTRACTION_COUNT = 6;
 const FREQUENT_CONTRACTION_SPAN_MS = 10 * MS_PER_MINUTE;
 const PROLONGED_CONTRACTION_MS = 2 * MS_PER_MINUTE;

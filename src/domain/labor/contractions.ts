@@ -5,7 +5,7 @@ import type { ValidationIssue } from '../validation';
 /** A shorter tap pair is accidental. */
 export const MINIMUM_CONTRACTION_MS = 5 * MS_PER_SECOND;
 /** A contraction that is open for longer has probably been forgotten. */
-export const OVERDUE_CONTRACTION_MS = 5 * MS_PER_MINUTE;
+const OVERDUE_CONTRACTION_MS = 5 * MS_PER_MINUTE;
 
 export type CompletedContraction = Contraction & TimeRange;
 

@@ -10,7 +10,7 @@ import {
 
 export const PATTERN_WINDOW_MS = MS_PER_HOUR;
 export const PATTERN_MINIMUM_COUNT = 6;
-export const PATTERN_MINIMUM_DURATION_MS = MS_PER_MINUTE;
+const PATTERN_MINIMUM_DURATION_MS = MS_PER_MINUTE;
 export const PATTERN_INTERVAL_MINUTES: Record<LaborPattern, number> = { 511: 5, 411: 4, 311: 3 };
 
 export interface PatternPart {

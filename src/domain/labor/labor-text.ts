@@ -1,4 +1,3 @@
-import { getLocalDate } from '../calendar';
 import type { LaborPattern } from '../contraction-session';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../duration';
 import { formatCount } from '../format/count-text';
@@ -36,18 +35,6 @@ export function formatMinutesAndSeconds(durationMs: number): string {
     return `${seconds} s`;
   }
   return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
-}
-
-/** Returns "2:05 PM" for an instant of today, and "Yesterday, 2:05 PM" for an earlier one. */
-export function formatRecentInstant(
-  instant: number,
-  now: number,
-  formatter: DateFormatter,
-): string {
-  const { timeZone } = formatter;
-  return getLocalDate(instant, timeZone) === getLocalDate(now, timeZone)
-    ? formatter.formatTime(instant)
-    : formatter.formatDateTime(instant, now);
 }
 
 export interface SummaryLine {
@@ -92,7 +79,7 @@ export function getSummaryLines(
   const lines: SummaryLine[] = [];
 
   function addInstantLine(label: string, instant: number): void {
-    lines.push({ label, value: formatRecentInstant(instant, now, formatter) });
+    lines.push({ label, value: formatter.formatRecentTime(instant, now) });
   }
 
   if (pregnancyProgress) {
@@ -122,9 +109,8 @@ export function getSummaryLines(
 
 /** Returns the summary as plain text. Its heading is dated, since a message may be read later. */
 export function formatSummaryText(snapshot: SummarySnapshot, formatter: DateFormatter): string {
-  const date = formatter.formatDate(getLocalDate(snapshot.now, formatter.timeZone), 'short');
   return [
-    `Contractions as of ${date}, ${formatter.formatTime(snapshot.now)}`,
+    `Contractions as of ${formatter.formatDatedTime(snapshot.now)}`,
     ...getSummaryLines(snapshot, formatter).map(({ label, value }) => `${label}: ${value}`),
   ].join('\n');
 }

@@ -10,7 +10,7 @@ export interface MergeChoices {
   revivesDeletedRecords: boolean;
 }
 
-export function isSnapshotEmpty({ profile, children, sessions, entries }: Snapshot): boolean {
+function isSnapshotEmpty({ profile, children, sessions, entries }: Snapshot): boolean {
   const recordSets = [children, sessions, entries];
   return (
     profile === null &&

@@ -1,4 +1,3 @@
-import { getLocalDate } from '../calendar';
 import type { ChildActivity } from '../child-activity';
 import { getElapsedMs, MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../duration';
 import type { BottleFeed, Feed, NursingFeed, NursingSide, PumpSession, Sleep } from '../entry';
@@ -48,11 +47,7 @@ export function describeLastSleep(
 
 /** Returns "2:30 AM" or, for another day, "yesterday, 10:45 PM", to follow a word such as "Since". */
 export function formatRecentTime(instant: number, now: number, formatter: Formatter): string {
-  const { timeZone } = formatter;
-  const isToday = getLocalDate(instant, timeZone) === getLocalDate(now, timeZone);
-  return isToday
-    ? formatter.formatTime(instant)
-    : formatter.formatDateTime(instant, now).replace('Yesterday', 'yesterday');
+  return formatter.formatRecentTime(instant, now).replace('Yesterday', 'yesterday');
 }
 
 /** Returns "90 ml", or null when `entry` has no amount. */

@@ -1,10 +1,7 @@
-import { DateTime } from 'luxon';
-
-import type { IsoDate } from '../calendar';
 import { MINUTES_PER_HOUR } from '../duration';
 import { MAXIMUM_MEDICINE_TEXT_LENGTH } from '../entry-validation';
+import { isSameMedicine } from '../medicine-name';
 import type { MedicineReminder } from '../profile';
-import { getZone } from '../time-zone';
 import { validateLength, validateRange, type ValidationIssue } from '../validation';
 
 export type MedicineReminderDraft = Omit<MedicineReminder, 'id'>;
@@ -13,24 +10,6 @@ export type MedicineReminderDraft = Omit<MedicineReminder, 'id'>;
 export const MAXIMUM_MEDICINE_REMINDER_COUNT = 12;
 
 const MINUTE_OF_DAY_RANGE = { minimum: 0, maximum: 24 * MINUTES_PER_HOUR - 1 };
-
-export function isSameMedicine(firstName: string, secondName: string): boolean {
-  return firstName.trim().toLowerCase() === secondName.trim().toLowerCase();
-}
-
-/** Returns the instant at which the wall clock in `timeZone` reads `minuteOfDay` on `date`. */
-export function getWallClockInstant(date: IsoDate, minuteOfDay: number, timeZone: string): number {
-  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
-  const minute = minuteOfDay % MINUTES_PER_HOUR;
-  return DateTime.fromISO(date, { zone: getZone(timeZone) })
-    .set({ hour, minute })
-    .toMillis();
-}
-
-export function getMinuteOfDay(instant: number, timeZone: string): number {
-  const { hour, minute } = DateTime.fromMillis(instant, { zone: getZone(timeZone) });
-  return hour * MINUTES_PER_HOUR + minute;
-}
 
 export function validateMedicineReminder(
   draft: MedicineReminderDraft,
@@ -58,15 +37,4 @@ export function validateMedicineReminder(
       maximum: MAXIMUM_MEDICINE_REMINDER_COUNT,
     }),
   ];
-}
-
-/** Returns the first spelling of each medicine in `names`, in their order. */
-export function getDistinctMedicineNames(names: readonly string[]): string[] {
-  return names.reduce<string[]>(
-    (distinctNames, name) =>
-      distinctNames.some((other) => isSameMedicine(other, name))
-        ? distinctNames
-        : [...distinctNames, name],
-    [],
-  );
 }

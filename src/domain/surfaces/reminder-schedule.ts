@@ -1,13 +1,13 @@
 import type { AppData } from '../app-data';
-import { addDays, getLocalDate } from '../calendar';
+import { addDays, getLocalDate, getWallClockInstant } from '../calendar';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../duration';
 import { filterByType, type MedicineDose } from '../entry';
 import { formatDuration } from '../format/duration-text';
 import type { Formatter } from '../format/formatter';
+import { isSameMedicine } from '../medicine-name';
 import { getNextNursingSide } from '../nursing-sides';
 import type { MedicineReminder, Profile } from '../profile';
 import { formatAppLink } from './app-link';
-import { getWallClockInstant, isSameMedicine } from './medicine-reminder';
 import { getNamedActivities, type NamedActivity } from './named-activity';
 
 /** iOS discards pending notifications beyond this count. */

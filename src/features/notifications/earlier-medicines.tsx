@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import type { Database } from '@/database/database';
 import { readMedicineHistory } from '@/database/queries/medicine-history';
-import { getDistinctMedicineNames } from '@/domain/surfaces/medicine-reminder';
+import { getDistinctMedicineNames } from '@/domain/medicine-name';
 import { useLiveQuery } from '@/state/use-live-query';
 import { SPACING } from '@/theme/spacing';
 

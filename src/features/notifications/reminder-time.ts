@@ -1,4 +1,4 @@
-import { getWallClockInstant } from '@/domain/surfaces/medicine-reminder';
+import { getWallClockInstant } from '@/domain/calendar';
 
 /** No time zone skips an hour on this date, so every minute of the day exists. */
 const REFERENCE_DATE = '2026-01-15';

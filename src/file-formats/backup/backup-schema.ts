@@ -121,7 +121,7 @@ export const sessionSchema: z.ZodType<ContractionSession> = z.object({
   watersBrokeAt: instant.nullable(),
 });
 
-export const profileSchema: z.ZodType<Profile> = z.object({
+const profileSchema: z.ZodType<Profile> = z.object({
   id: z.literal(PROFILE_ID),
   updatedAt: instant,
   stage: z.enum(STAGES),

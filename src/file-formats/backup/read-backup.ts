@@ -5,7 +5,7 @@ import type { StoredRecord } from '@/domain/stored-record';
 import type { PickedFile } from '@/services/files';
 
 import { MAXIMUM_ROW_COUNT, MAXIMUM_SIZE_BYTES } from '../file-limits';
-import { yieldToEventLoop } from '../yield-to-event-loop';
+import { type ProgressListener, runBatches } from '../run-batches';
 import { type Backup, BACKUP_VERSION, BackupRefusalError, isBackupText } from './backup';
 import {
   backupOutlineSchema,
@@ -16,10 +16,6 @@ import {
   tombstoneSchema,
   type UnparsedRecordSet,
 } from './backup-schema';
-
-const BATCH_SIZE = 500;
-
-type ProgressListener = (fraction: number) => void;
 
 function assertWithinLimit(name: string, value: number, maximum: number): void {
   if (value > maximum) {
@@ -36,13 +32,11 @@ async function parseItems<T>(
   onProgress?: ProgressListener,
 ): Promise<T[]> {
   const parsedItems: T[] = [];
-  for (const item of items) {
-    parsedItems.push(schema.parse(item));
-    if (parsedItems.length % BATCH_SIZE === 0) {
-      onProgress?.(parsedItems.length / items.length);
-      await yieldToEventLoop();
-    }
-  }
+  await runBatches(
+    items,
+    (batch) => batch.forEach((item) => parsedItems.push(schema.parse(item))),
+    onProgress,
+  );
   return parsedItems;
 }
 

@@ -33,7 +33,7 @@ function assertSizeWithinLimit(sizeBytes: number): void {
   }
 }
 
-function unzip(fileName: string, ...[bytes, options]: Parameters<typeof unzipSync>) {
+function unzipArchive(fileName: string, ...[bytes, options]: Parameters<typeof unzipSync>) {
   try {
     return unzipSync(bytes, options);
   } catch (cause) {
@@ -44,7 +44,7 @@ function unzip(fileName: string, ...[bytes, options]: Parameters<typeof unzipSyn
 /** Reads the zip's directory without inflating any member. */
 function listMembers(fileName: string, bytes: Uint8Array): { path: string; sizeBytes: number }[] {
   const members: { path: string; sizeBytes: number }[] = [];
-  unzip(fileName, bytes, {
+  unzipArchive(fileName, bytes, {
     filter({ name, size, originalSize }) {
       members.push({ path: name, sizeBytes: Math.max(size, originalSize) });
       return false;
@@ -89,7 +89,7 @@ export async function readInputFiles(pickedFiles: readonly PickedFile[]): Promis
       files.push({ name: pickedFile.name, groupKey: '', bytes });
       continue;
     }
-    const bytesByPath = unzip(pickedFile.name, bytes, {
+    const bytesByPath = unzipArchive(pickedFile.name, bytes, {
       filter: ({ name }) => hasTableExtension(name) && !SYSTEM_PATH_PATTERN.test(name),
     });
     for (const { path } of members) {

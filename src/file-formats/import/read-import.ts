@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../run-batches';
 import { yieldToEventLoop } from '../yield-to-event-loop';
 import { resolveDateOrders } from './date-orders';
 import { ImportRefusalError } from './import-refusal';
@@ -16,8 +17,7 @@ export interface ReadOptions {
   /** The zone of times that have no zone of their own. */
   timeZone: string;
   answers: FileAnswers;
-  /** Receives the fraction of the rows that have been read. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 const ROWS_PER_YIELD = 500;
