@@ -5,7 +5,7 @@ import { executeAtomically, truncateWriteAheadLog } from './sqlite-storage/share
 import { buildDeleteAllSql, type Table } from './sqlite-storage/table';
 
 /** Stored in `PRAGMA user_version`. Increment it when an earlier release would misread the file. */
-export const DATABASE_VERSION = 1;
+const DATABASE_VERSION = 1;
 
 /** Refuses a file from a later release before any write, then applies the durability settings. */
 export async function prepareDatabaseFile(connection: SqliteConnection): Promise<void> {
@@ -17,6 +17,8 @@ export async function prepareDatabaseFile(connection: SqliteConnection): Promise
   await connection.execute(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
   );
+  // The default on both phones. Elsewhere, a bulk write would copy its pages to a temporary file.
+  await connection.execute('PRAGMA temp_store = MEMORY');
   if (storedVersion < DATABASE_VERSION) {
     await connection.execute(`PRAGMA user_version = ${DATABASE_VERSION}`);
   }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { isOpenTimer } from '@/domain/entry';
 import { readBackup } from '@/file-formats/backup/read-backup';
+import { WRITE_BATCH_SIZE } from '@/file-formats/run-batches';
 import { closeCommandContexts, createCommandContext } from '@test/command-context';
 import { createDiaper } from '@test/factories';
 import { createPickedFile } from '@test/fake-files';
@@ -68,7 +69,7 @@ describe('restoreBackup', () => {
     const context = await createCommandContext(
       createNewbornData([createOpenSleep(getMinutesAgo(60))]),
     );
-    const diapers = Array.from({ length: 600 }, () => createDiaper());
+    const diapers = Array.from({ length: WRITE_BATCH_SIZE + 100 }, () => createDiaper());
     const backup = createSnapshot({ entries: [createOpenSleep(getMinutesAgo(20)), ...diapers] });
     const interrupt = () => {
       throw new Error('interrupted');
@@ -80,7 +81,7 @@ describe('restoreBackup', () => {
     await restoreBackup(context, backup, NO_CHOICES);
 
     const entries = await context.database.entries.findAll();
-    expect(entries).toHaveLength(602);
+    expect(entries).toHaveLength(diapers.length + 2);
     expect(entries.filter(isOpenTimer)).toMatchObject([{ startAt: getMinutesAgo(20) }]);
   });
 

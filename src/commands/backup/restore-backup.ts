@@ -3,9 +3,9 @@ import { type Entry, isOpenTimer } from '@/domain/entry';
 import type { Snapshot } from '@/domain/merge/history';
 import { type MergeChoices, mergeSnapshots } from '@/domain/merge/merge-snapshots';
 import { getRecordSetChanges, type RecordSet } from '@/domain/merge/record-set';
+import { type ProgressListener, runBatches, WRITE_BATCH_SIZE } from '@/file-formats/run-batches';
 
 import type { CommandContext } from '../command-runner';
-import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 import { readSnapshot } from './read-snapshot';
 
 /** Open timers are written last and together, so that no interruption leaves two of one kind. */
@@ -15,7 +15,12 @@ async function writeEntries(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const completedEntries = changes.records.filter((entry) => !isOpenTimer(entry));
-  await runBatches(completedEntries, (batch) => database.entries.write(batch), onProgress);
+  await runBatches(
+    completedEntries,
+    (batch) => database.entries.write(batch),
+    onProgress,
+    WRITE_BATCH_SIZE,
+  );
   await runBatches(changes.tombstones, (batch) => database.entries.write([], batch));
   await database.entries.write(changes.records.filter(isOpenTimer));
 }

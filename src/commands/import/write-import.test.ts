@@ -8,8 +8,8 @@ import { type CommandContext, type CommandRunner, createCommandRunner } from '..
 import { readPastImports } from './past-imports';
 import { writeImport } from './write-import';
 
-/** 1,250 entries, which is three batches. */
-const FILES = { 'export.csv': createHuckleberryCsv(...createHuckleberryRows('2027-01-10', 250)) };
+/** 5,000 entries, which is three batches. */
+const FILES = { 'export.csv': createHuckleberryCsv(...createHuckleberryRows('2027-01-10', 1000)) };
 const SMALL_FILES = {
   'export.csv': createHuckleberryCsv(...createHuckleberryRows('2027-01-10', 1)),
 };
@@ -65,7 +65,7 @@ describe('writeImport', () => {
       countPromises.push(runCommand(({ database }) => database.entries.count({})));
     });
 
-    expect(await Promise.all(countPromises)).toEqual([500, 1000, 1250]);
+    expect(await Promise.all(countPromises)).toEqual([2000, 4000, 5000]);
   });
 
   it.each([0, 1, 2, 3])(
@@ -80,7 +80,7 @@ describe('writeImport', () => {
       await importFiles(context, FILES);
 
       expect(await readPastImports(context.database)).toMatchObject([
-        { source: 'huckleberry', entryCount: 1250 },
+        { source: 'huckleberry', entryCount: 5000 },
       ]);
       expect(await context.database.children.findAll()).toHaveLength(1);
     },

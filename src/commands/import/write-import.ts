@@ -1,13 +1,13 @@
 import type { Child } from '@/domain/child';
 import { MS_PER_DAY } from '@/domain/duration';
 import type { Entry } from '@/domain/entry';
-import { PROFILE_ID } from '@/domain/profile';
+import { type ProgressListener, runBatches, WRITE_BATCH_SIZE } from '@/file-formats/run-batches';
 
 import type { CommandContext, CommandRunner } from '../command-runner';
+import { readProfile } from '../read-profile';
 import { updateProfile } from '../update-profile';
 import type { ImportPlan } from './plan-import';
 import { reconcileSessions } from './reconcile-sessions';
-import { type ProgressListener, runBatches } from '@/file-formats/run-batches';
 import type { NewEntry } from './select-new-entries';
 
 /**
@@ -42,7 +42,7 @@ async function prepareProfile(
   context: CommandContext,
   firstChild: Child | undefined,
 ): Promise<void> {
-  const profile = await context.database.profile.findById(PROFILE_ID);
+  const profile = await readProfile(context);
   const hasNeutralHome = !profile || (profile.stage === 'pregnancy' && profile.dueDate === null);
   if (hasNeutralHome && firstChild) {
     await updateProfile(context, { stage: 'newborn', selectedChildId: firstChild.id });
@@ -88,9 +88,14 @@ export async function writeImport(
     await writeNewChildren(context, children);
     await prepareProfile(context, children[0]);
   });
+  // In start order, a batch changes only adjacent pages of the indexes on `startAt`.
+  const newEntries = [...plan.newEntries].sort(
+    (first, second) => first.draft.startAt - second.draft.startAt,
+  );
   await runBatches(
-    plan.newEntries,
+    newEntries,
     (batch) => runCommand((context) => writeEntries(context, plan, batch)),
     onProgress,
+    WRITE_BATCH_SIZE,
   );
 }

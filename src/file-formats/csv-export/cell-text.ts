@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-
+import { MS_PER_MINUTE } from '@/domain/duration';
 import { getZone } from '@/domain/time-zone';
 
 /**
@@ -19,12 +18,12 @@ export function unescapeCellText(cell: string): string {
   return cell.startsWith("'") && AMBIGUOUS_TEXT_PATTERN.test(text) ? text : cell;
 }
 
-/** Returns ISO 8601 local time with its offset, and with milliseconds unless they are 0. */
+/**
+ * Returns ISO 8601 local time with its offset, and with milliseconds unless they are 0. Creating a
+ * luxon `DateTime` for each cell would take a third of an export's time.
+ */
 export function formatCellInstant(instant: number, timeZone: string): string {
-  const dateTime = DateTime.fromMillis(instant, { zone: getZone(timeZone) });
-  const text = dateTime.toISO({ suppressMilliseconds: true });
-  if (text === null) {
-    throw new RangeError(`cannot format instant ${instant} in timeZone ${timeZone}`);
-  }
-  return text;
+  const zone = getZone(timeZone);
+  const wallClockText = new Date(instant + zone.offset(instant) * MS_PER_MINUTE).toISOString();
+  return wallClockText.replace(/(\.000)?Z$/, zone.formatOffset(instant, 'short'));
 }

@@ -1,4 +1,4 @@
-import { getLocalDate, type IsoDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/calendar';
 import { MS_PER_SECOND } from '@/domain/duration';
 
 import type { Column } from './columns';
@@ -64,8 +64,7 @@ export class Row {
 
   /** Returns null when the cell is empty or not a date. */
   findDate(columnName: string): IsoDate | null {
-    const dateTime = this.settings.parseDateTime(this.getText(columnName));
-    return dateTime && getLocalDate(dateTime.wallClockMs, 'UTC');
+    return this.settings.parseDate(this.getText(columnName));
   }
 
   getInstant(columnName: string, options: InstantOptions = {}): number {

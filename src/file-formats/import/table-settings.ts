@@ -1,4 +1,4 @@
-import { getLocalDate } from '@/domain/calendar';
+import { getLocalDate, type IsoDate } from '@/domain/calendar';
 import {
   HEAD_CIRCUMFERENCE_RANGE_CM,
   LENGTH_RANGE_CM,
@@ -53,6 +53,7 @@ function findPlausibleUnits(values: readonly number[], measure: Measure): Unit[]
 export class TableSettings {
   readonly questions: FileQuestion[] = [];
   private readonly unitsByMeasure = new Map<Measure, Unit>();
+  private readonly datesByText = new Map<string, IsoDate | null>();
 
   constructor(
     readonly table: Table,
@@ -66,6 +67,17 @@ export class TableSettings {
       this.askDateOrder(text);
     }
     return parseDateTime(text, this.dateOrder ?? 'month-first');
+  }
+
+  /** Memoized, since a file can repeat a birth date in every row. */
+  parseDate(text: string): IsoDate | null {
+    let date = this.datesByText.get(text);
+    if (date === undefined) {
+      const dateTime = this.parseDateTime(text);
+      date = dateTime && getLocalDate(dateTime.wallClockMs, 'UTC');
+      this.datesByText.set(text, date);
+    }
+    return date;
   }
 
   getUnit(measure: Measure, column: Column): Unit {
