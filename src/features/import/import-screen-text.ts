@@ -21,7 +21,7 @@ export const IMPORT_TASK_TEXTS: TaskTexts = {
 export const SKIP_REASON_TEXTS: Record<SkipReason, { label: string; description: string }> = {
   'untracked-type': {
     label: 'Not tracked here',
-    description: 'Newborn has no entry of this type.',
+    description: 'This app doesn’t log this kind of entry.',
   },
   'dry-diaper': { label: 'Dry diaper', description: 'Only wet and dirty diapers are counted.' },
   'no-end-time': { label: 'No end time', description: 'The timer was never stopped.' },
@@ -56,7 +56,7 @@ export const SKIP_REASON_TEXTS: Record<SkipReason, { label: string; description:
   },
   'unrecognized-file': {
     label: 'Unknown kind of file',
-    description: 'Its columns aren’t ones Newborn knows.',
+    description: 'This app doesn’t know its columns.',
   },
   'in-future': { label: 'In the future', description: 'Its time is later than now.' },
 };
@@ -64,7 +64,7 @@ export const SKIP_REASON_TEXTS: Record<SkipReason, { label: string; description:
 export const NOTICE_TEXTS: Record<NoticeCode, { label: string; description: string }> = {
   'sides-divided-evenly': {
     label: 'Sides divided evenly',
-    description: 'The file has only a total, so each side gets half.',
+    description: 'With only a total, each side gets half.',
   },
   'pump-duration-dropped': {
     label: 'Pump without its length',

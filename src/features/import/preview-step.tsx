@@ -10,6 +10,7 @@ import { SummaryCard } from '@/components/step-flow/summary-card';
 import { ValueRow } from '@/components/value-row';
 import { getChildDisplayName } from '@/domain/child';
 import { formatEntryCount } from '@/domain/format/count-text';
+import { ENTRY_TYPE_LABELS, joinTextParts } from '@/domain/format/entry-text';
 import { IMPORT_SOURCE_LABELS } from '@/file-formats/import/import-text';
 import { useChildren } from '@/state/app-state-hooks';
 
@@ -42,7 +43,8 @@ function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
     ...storedChildren,
     ...targets.filter(({ isNew }) => isNew).map(({ child }) => child),
   ];
-  const parentEntryCount = plan.newEntries.filter(({ draft }) => draft.childId === null).length;
+  const parentEntries = plan.newEntries.filter(({ draft }) => draft.childId === null);
+  const parentTypes = [...new Set(parentEntries.map(({ draft }) => draft.type))];
   if (plan.newEntries.length === 0) {
     return null;
   }
@@ -56,11 +58,11 @@ function OwnerRows({ plan }: { plan: ImportPlan }): ReactElement | null {
           value={newEntryCount.toLocaleString()}
         />
       ))}
-      {parentEntryCount > 0 && (
+      {parentEntries.length > 0 && (
         <ValueRow
           label="You"
-          description="Pumping and contractions"
-          value={parentEntryCount.toLocaleString()}
+          description={joinTextParts(parentTypes.map((type) => ENTRY_TYPE_LABELS[type]))}
+          value={parentEntries.length.toLocaleString()}
         />
       )}
     </RowGroup>

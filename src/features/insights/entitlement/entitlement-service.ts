@@ -8,7 +8,7 @@ import type { AppRuntime } from '@/state/app-runtime';
 import { TimeoutError, withTimeout } from './with-timeout';
 
 /** Applies to checks, never to the store's purchase sheet or sign-in prompt. */
-export const STORE_TIMEOUT_MS = 5 * MS_PER_SECOND;
+const STORE_TIMEOUT_MS = 5 * MS_PER_SECOND;
 
 export type Placement = 'insights_open';
 export type EntitlementStatus = 'ACTIVE' | 'INACTIVE';
