@@ -57,6 +57,14 @@ test('restoring on a new phone', async ({ page }) => {
   await captureScreen(page, 'restore-done');
 });
 
+test('a restore that fails', async ({ page }) => {
+  await openApp(page, { data: createNewbornData(), path: '/restore', query: { storage: 'full' } });
+  await openBackup(page, createSnapshot({ entries: [createBottleFeed()] }));
+  await pressControl(page, 'Combine');
+  await getControl(page, 'Try again').waitFor();
+  await captureScreen(page, 'restore-failed');
+});
+
 test('matching twins', async ({ page }) => {
   const children = [
     createChild({ id: 'child-8', name: 'Noa Marie' }),

@@ -33,6 +33,11 @@ async function openHistory(page: Page, data: StoredData): Promise<void> {
   await openApp(page, { data, path: '/history' });
 }
 
+/** With a focused input, the preview's sheet takes a change of device for a keyboard and fixes its height. */
+async function blurInput(page: Page): Promise<void> {
+  await page.locator('input:focus').blur();
+}
+
 async function openNewForm(page: Page, typeLabel: string): Promise<void> {
   await pressControl(page, 'Add an entry');
   await pressControl(page, typeLabel);
@@ -75,6 +80,7 @@ test('a pump', async ({ page }) => {
   await pressControl(page, 'Per side', 'radio');
   await enterText(page, 'Left', '70');
   await enterText(page, 'Right', '55');
+  await blurInput(page);
   await captureScreen(page, 'entry-pump-per-side');
 });
 
@@ -153,6 +159,7 @@ test('a temperature', async ({ page }) => {
   await pressControl(page, 'Save');
   await captureScreen(page, 'entry-temperature-error');
   await enterText(page, 'Reading', '38.2');
+  await blurInput(page);
   await captureScreen(page, 'entry-temperature-fever');
   await advanceTime(page, DOUBLE_TAP_WINDOW_MS);
   await pressControl(page, 'Save');
@@ -161,6 +168,14 @@ test('a temperature', async ({ page }) => {
   await pressControl(page, 'Close');
   await pressControl(page, /^Temperature, /);
   await captureScreen(page, 'entry-temperature-edit');
+});
+
+test('a failed save', async ({ page }) => {
+  const data = createNewbornData([createBottleFeed()]);
+  await openApp(page, { data, path: '/new-entry?type=bottle', query: { storage: 'full' } });
+  await pressControl(page, 'Save');
+  await getVisibleText(page, /^Couldn’t save/).waitFor();
+  await captureScreen(page, 'entry-failed-save');
 });
 
 test('a deleted entry', async ({ page }) => {

@@ -47,6 +47,7 @@ test('reminders off, then denied', async ({ page }) => {
   });
   await captureScreen(page, 'reminders-off');
   await pressControl(page, 'Feed reminder', 'switch');
+  await getControl(page, 'Open phone settings').waitFor();
   await captureScreen(page, 'reminders-denied');
 });
 
