@@ -102,6 +102,15 @@ describe('moveNursingStart', () => {
     expect(getSideMinutes(feed, getInstant(22))).toEqual(expected);
   });
 
+  it('keeps the time of a side that was started after the clock moved back before the start', () => {
+    const pausedFeed = pauseActiveSide(createOpenFeed('left'), getInstant(10));
+    const feed = activateSide(pausedFeed, 'right', getInstant(-50));
+
+    const movedFeed = moveNursingStart(feed, getInstant(-5));
+
+    expect(getSideMinutes(movedFeed, getInstant(-42))).toEqual([15, 8]);
+  });
+
   it('shortens a paused feed by the whole move', () => {
     const feed = moveNursingStart(pauseActiveSide(OPEN_FEED, getInstant(22)), getInstant(15));
 

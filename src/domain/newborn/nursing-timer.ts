@@ -101,10 +101,14 @@ export function moveNursingStart(feed: NursingFeed, startAt: number): NursingFee
     feed.activeSince ??
     feed.startAt + (feed.leftSeconds + feed.rightSeconds) * MS_PER_SECOND;
   const firstSide = feed.firstSide ?? findSideWithTime(feed, 'left');
+  const { activeSince } = feed;
+  // After a backward clock change, `activeSince` can precede both starts; its time is then kept.
+  const cutsRunningSide =
+    activeSince !== null && activeSince >= feed.startAt && activeSince < startAt;
   return {
     ...addSideSeconds(feed, firstSide, deltaSeconds, getSpanSeconds(startAt, accumulatedUntil)),
     startAt,
-    activeSince: feed.activeSince === null ? null : Math.max(feed.activeSince, startAt),
+    activeSince: cutsRunningSide ? startAt : activeSince,
   };
 }
 
