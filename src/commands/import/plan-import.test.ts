@@ -167,6 +167,19 @@ describe('planImport', () => {
     expect(plan.newEntries).toHaveLength(1);
   });
 
+  it('adds the entries to an older child after the child that had them was removed', async () => {
+    const context = await createCommandContext({ children: [createChild()] });
+    const files = {
+      'diaper.csv': createCsv('Baby,Time,Status,Note', 'Bean,2027-01-05 08:00,Wet,'),
+    };
+    const { children } = await importFiles(context, files);
+    await removeChild(context, children[0]!.child.id);
+
+    const plan = await planFiles(context, files, EXISTING_CHILD);
+
+    expect(plan.newEntries).toHaveLength(1);
+  });
+
   it('keeps a twin’s identical row from a file that names no child', async () => {
     const { context } = await createImportedContext(WET_ROW);
 

@@ -33,6 +33,8 @@ interface StoredIndex {
   ids: Set<string>;
   entriesByLocalKey: Map<string, Entry[]>;
   deletionTimesById: Map<string, number>;
+  /** The entries of a removed child are deleted at the same instant as the child. */
+  childRemovalTimes: Set<number>;
 }
 
 function appendToMap<Item>(map: Map<string, Item[]>, key: string, item: Item): void {
@@ -52,13 +54,19 @@ async function readStoredIndex(database: Database): Promise<StoredIndex> {
   });
   const tombstones = await database.entries.findTombstones();
   const deletionTimesById = new Map(tombstones.map(({ id, deletedAt }) => [id, deletedAt]));
-  return { ids, entriesByLocalKey, deletionTimesById };
+  const childTombstones = await database.children.findTombstones();
+  const childRemovalTimes = new Set(childTombstones.map(({ deletedAt }) => deletedAt));
+  return { ids, entriesByLocalKey, deletionTimesById, childRemovalTimes };
 }
 
-/** Excludes the tombstones left by an undone import, and by the removal of an earlier child record. */
+/** Excludes the tombstones left by an undone import, and by the removal of a child. */
 function isDeletedByUser(id: string, target: ChildTarget | null, stored: StoredIndex): boolean {
   const deletedAt = stored.deletionTimesById.get(id);
-  if (deletedAt === undefined || stored.deletionTimesById.has(getUndoMarkerId(deletedAt))) {
+  if (deletedAt === undefined) {
+    return false;
+  }
+  const isUndone = stored.deletionTimesById.has(getUndoMarkerId(deletedAt));
+  if (isUndone || stored.childRemovalTimes.has(deletedAt)) {
     return false;
   }
   return target === null || (!target.isNew && deletedAt >= target.child.createdAt);
