@@ -41,6 +41,18 @@ describe('deleting a contraction', () => {
     expect((await readLaborState(context)).sessions).toMatchObject([{ patternMetAt: null }]);
   });
 
+  it('dates a recomputed session 1 ms later, so that a real change wins a backup merge', async () => {
+    const context = await createCommandContext(createLaborData(createRegularSeries(6)));
+    const [session] = await context.database.sessions.findAll();
+    context.clock.advance(60_000);
+
+    await deleteEntry(context, firstContraction.id);
+
+    expect((await readLaborState(context)).sessions).toMatchObject([
+      { updatedAt: session!.updatedAt + 1 },
+    ]);
+  });
+
   it('discards a session left empty and returns to pregnancy', async () => {
     const context = await createCommandContext(createLaborData([firstContraction]));
 
