@@ -60,9 +60,11 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const { background, foreground } = getButtonColors(variant, tone);
   const isLarge = size === 'large';
+  // A large label needs the whole width, and often wraps.
+  const showsGlyph = !isBusy && !hasLargeText;
   return (
     <Touchable
       label={accessibilityLabel}
@@ -77,7 +79,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {glyph && !isBusy && <Icon glyph={glyph} color={foreground} size={isLarge ? 24 : 20} />}
+      {glyph && showsGlyph && <Icon glyph={glyph} color={foreground} size={isLarge ? 24 : 20} />}
       <Text
         variant={isLarge ? 'button' : 'bodyBold'}
         color={foreground}

@@ -35,12 +35,16 @@ function Bar({ confirmation }: { confirmation: ShownConfirmation }): ReactElemen
   const { dismissConfirmation } = useConfirmation();
   const { message, kind = 'success', actions = [] } = confirmation;
   const tone = kind === 'failure' ? 'danger' : (confirmation.tone ?? 'accent');
-  const backgroundColor = isDark ? colors.surfaceMuted : colors.surface;
+  // At a glance, a failure must not look like a saved entry.
+  const colorStyle =
+    kind === 'failure'
+      ? { backgroundColor: colors.dangerSurface, borderColor: colors.danger }
+      : {
+          backgroundColor: colors[isDark ? 'surfaceMuted' : 'surface'],
+          borderColor: colors.border,
+        };
   return (
-    <Animated.View
-      entering={FadeInDown.duration(160)}
-      style={[styles.bar, { backgroundColor, borderColor: colors.border }]}
-    >
+    <Animated.View entering={FadeInDown.duration(160)} style={[styles.bar, colorStyle]}>
       <View style={[styles.message, hasLargeText && styles.fullWidthMessage]}>
         <Icon glyph={GLYPHS[kind]} color={tone} size={20} />
         <Text maximumScale={1.5} style={styles.messageText}>

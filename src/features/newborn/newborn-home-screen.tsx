@@ -4,7 +4,7 @@ import { type ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/screen';
 import type { Child } from '@/domain/child';
 import { useChildActivity } from '@/state/app-state-hooks';
-import { SPACING } from '@/theme/spacing';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/spacing';
 import { useTheme } from '@/theme/theme';
 
 import { ActionGrid } from './home/action-grid';
@@ -15,6 +15,9 @@ import { TimerPrompt } from './timers/timer-prompt';
 import { TimerQuestionDialog } from './timers/timer-question-dialog';
 import { useTimerControls } from './timers/use-timer-controls';
 import { useIsShortWindow } from './use-is-short-window';
+
+/** The switcher and one running timer of another child. */
+const SIBLING_ROWS_HEIGHT = 2 * (TOUCH_TARGET_SIZE + SPACING.sm);
 
 interface NewbornHomeScreenProps {
   child: Child;
@@ -27,14 +30,14 @@ export function NewbornHomeScreen({
   switcher,
 }: NewbornHomeScreenProps): ReactElement | null {
   const { hasLargeText } = useTheme();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow(switcher === null ? 0 : SIBLING_ROWS_HEIGHT);
   const activity = useChildActivity(child.id);
   const controls = useTimerControls({ confirmsNursingStart: true });
   const scrollViewRef = useRef<ScrollView>(null);
   if (!activity) {
     return null;
   }
-  const isCompact = isShortWindow || hasLargeText || switcher !== null;
+  const isCompact = isShortWindow || hasLargeText;
   return (
     <Screen
       hasTabBar

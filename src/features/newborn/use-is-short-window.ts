@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_WINDOW_HEIGHT = 800;
 
-/** Returns whether pinned actions must shrink to leave room for the status above them. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+/** Returns whether pinned actions must shrink, when `reservedHeight` is not available to them. */
+export function useIsShortWindow(reservedHeight = 0): boolean {
+  return useWindowDimensions().height - reservedHeight < SHORT_WINDOW_HEIGHT;
 }

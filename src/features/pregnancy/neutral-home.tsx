@@ -49,7 +49,7 @@ export function NeutralHome({ sessionCard, switcher }: HomeSlots): ReactElement 
           <Scene variant="night" groundColor="surface" />
         </View>
         <View style={styles.message}>
-          <Text variant="heading" align="center">
+          <Text variant="heading" maximumScale={1.4} align="center">
             {title}
           </Text>
           <Text color="textMuted" align="center">

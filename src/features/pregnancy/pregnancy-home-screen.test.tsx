@@ -49,8 +49,8 @@ describe('pregnancy Home', () => {
   });
 
   it.each([
-    ['metric', '38 cm head to heel · 1.2 kg'],
-    ['imperial', '15 in head to heel · 2.7 lb'],
+    ['metric', 'Typically 38 cm from head to heel · 1.2 kg'],
+    ['imperial', 'Typically 15 in from head to heel · 2.7 lb'],
   ] as const)('shows the size in %s units', async (measurementSystem, expectedText) => {
     await renderApp({ profile: createProfile({ dueDate: WEEK_28_DUE_DATE, measurementSystem }) });
 

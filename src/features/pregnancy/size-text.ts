@@ -6,8 +6,8 @@ const MM_PER_CM = 10;
 
 const MEASURE_TEXTS: Record<LengthMeasure, string> = {
   'whole-embryo': 'long',
-  'crown-rump': 'head to bottom',
-  'crown-heel': 'head to heel',
+  'crown-rump': 'from head to bottom',
+  'crown-heel': 'from head to heel',
 };
 
 function roundToMultiple(value: number, step: number): number {
@@ -38,7 +38,7 @@ function formatRoundedWeight(weightGrams: number, formatter: QuantityFormatter):
   return formatter.formatWeight(roundToMultiple(weightGrams, GRAMS_PER_OUNCE / 2));
 }
 
-/** Returns "38 cm head to heel · 1.2 kg", or null when `week` has no figure. */
+/** Returns "Typically 38 cm from head to heel · 1.2 kg", or null when `week` has no figure. */
 export function formatFetalSize(week: number, formatter: QuantityFormatter): string | null {
   const { lengthCm, weightGrams } = getFetalSize(week);
   const parts: string[] = [];
@@ -49,5 +49,5 @@ export function formatFetalSize(week: number, formatter: QuantityFormatter): str
   if (weightGrams !== null) {
     parts.push(formatRoundedWeight(weightGrams, formatter));
   }
-  return parts.length === 0 ? null : parts.join(' · ');
+  return parts.length === 0 ? null : `Typically ${parts.join(' · ')}`;
 }

@@ -27,7 +27,7 @@ export function WeekBrowser({ week, isCurrentWeek, onChange }: WeekBrowserProps)
   const isHeightFixed = !isCurrentWeek && measurement.windowHeight === windowHeight;
   const heightStyle = isHeightFixed
     ? { height: measurement.height }
-    : { flexGrow: 1, minHeight: MINIMUM_RING_SIZE, maxHeight: maximumRingSize + SPACING.xxl };
+    : { flexGrow: 1, minHeight: MINIMUM_RING_SIZE, maxHeight: maximumRingSize + 2 * SPACING.xxl };
   return (
     <View style={[styles.browser, heightStyle]}>
       <IconButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { useFormatter } from '@/components/environment';
+import { preventBreaks } from '@/components/line-breaks';
 import { Text } from '@/components/text';
 import type { IsoDate } from '@/domain/calendar';
 import {
@@ -64,7 +65,7 @@ export function WeekHeader({
       </View>
       <View style={[lineStyle, styles.captionLine]}>
         <Text variant="caption" color="textMuted">
-          {weekText} · {getTrimester(week)} trimester
+          {weekText} · {preventBreaks(`${getTrimester(week)} trimester`)}
         </Text>
         {isCurrentWeek && (
           <Text variant="caption" color="textMuted">

@@ -58,10 +58,7 @@ export function DeleteAllDataSheet(): ReactElement {
         This removes every entry, child and setting from this phone. It can’t be undone without a
         backup file.
       </Text>
-      <Text color="textMuted">
-        It doesn’t cancel a subscription, which you can restore afterwards.
-      </Text>
-      <RowGroup>
+      <RowGroup footnote="This doesn’t cancel a subscription, which you can restore afterwards.">
         <TextField
           label={`Type ${CONFIRMATION_WORD}`}
           placeholder="to confirm"

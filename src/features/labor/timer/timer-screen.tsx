@@ -19,7 +19,6 @@ import { usePerformAction } from '@/components/use-perform-action';
 import { findOpenContraction, isOverdue } from '@/domain/labor/contractions';
 import { useRunCommand } from '@/state/app-context';
 import { useAppState } from '@/state/app-state-hooks';
-import { useTheme } from '@/theme/theme';
 
 import { ContractionButton } from './contraction-button';
 import { IdleSessionNotice } from './idle-session-notice';
@@ -40,7 +39,6 @@ function KeepAwake(): null {
 
 function ContractionTimer(): ReactElement {
   const { clock } = useEnvironment();
-  const { hasLargeText } = useTheme();
   const isFocused = useIsFocused();
   const runCommand = useRunCommand();
   const performAction = usePerformAction();
@@ -115,7 +113,7 @@ function ContractionTimer(): ReactElement {
     <ScreenHeader leading={<BackButton />}>
       <Button
         label="When to call"
-        glyph={hasLargeText ? undefined : IconPhone}
+        glyph={IconPhone}
         variant="neutral"
         size="compact"
         style={styles.callButton}
