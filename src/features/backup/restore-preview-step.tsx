@@ -4,32 +4,32 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { useNowEachMinute } from '@/components/clock-hooks';
 import { useFormatter } from '@/components/environment';
+import { preventBreaksAroundNumbers } from '@/components/line-breaks';
 import { SwitchRow } from '@/components/row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { SummaryCard } from '@/components/step-flow/summary-card';
 import { ValueRow } from '@/components/value-row';
 import { type Child, getChildDisplayName, sortChildren } from '@/domain/child';
-import { formatEntryCount } from '@/domain/format/count-text';
 import type { MergePreview } from '@/domain/merge/merge-preview';
 import type { Backup } from '@/file-formats/backup/backup';
 import { useChildren } from '@/state/app-state-hooks';
 import { SPACING } from '@/theme/spacing';
 
 import { RecordRows } from './record-rows';
+import { getPreviewTitle } from './restore-text';
 
 interface ChangeRowsProps {
   preview: MergePreview;
   backupChildren: readonly Child[];
 }
 
-/** Lists what changes besides the added entries. Renders nothing when nothing does. */
+/** Lists what changes besides the added and deleted entries. Renders nothing when nothing does. */
 function ChangeRows({ preview, backupChildren }: ChangeRowsProps): ReactElement | null {
-  const { addedChildren, changedEntryCount, deleted, endedTimerCount } = preview;
+  const { addedChildren, changedEntryCount, endedTimerCount } = preview;
   const addedNames = addedChildren.map((child) => getChildDisplayName(child, backupChildren));
   const counts = [
     { label: 'Entries changed', count: changedEntryCount },
-    { label: 'Entries deleted', count: deleted.entries.length },
     { label: 'Running timers ended', count: endedTimerCount },
   ].filter(({ count }) => count > 0);
   if (addedNames.length === 0 && counts.length === 0) {
@@ -70,7 +70,7 @@ export function RestorePreviewStep({
   const localChildren = useChildren();
   const [revivesDeletedRecords, setRevivesDeletedRecords] = useState(false);
   const backupChildren = sortChildren(backup.children.records);
-  const { addedEntries } = preview;
+  const { addedEntries, deleted, revivable } = preview;
   const footer = (
     <Button
       label={isMerge ? 'Combine' : 'Restore'}
@@ -82,12 +82,8 @@ export function RestorePreviewStep({
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       <SummaryCard
         addedEntries={addedEntries}
-        source={`Backup · ${formatDateTime(backup.createdAt, now)}`}
-        title={
-          addedEntries.length === 0
-            ? 'No new entries'
-            : `Adds ${formatEntryCount(addedEntries.length)}`
-        }
+        source={`Backup · ${preventBreaksAroundNumbers(formatDateTime(backup.createdAt, now))}`}
+        title={getPreviewTitle(addedEntries.length, deleted.entries.length)}
         message={
           isMerge
             ? 'Where an entry differs, the later change is kept. Your settings stay as they are.'
@@ -97,12 +93,12 @@ export function RestorePreviewStep({
       <ChangeRows preview={preview} backupChildren={backupChildren} />
       <RecordRows
         title="Will be deleted from this phone"
-        records={preview.deleted}
+        records={deleted}
         family={localChildren}
       />
       <RecordRows
         title="Deleted on this phone, still in the backup"
-        records={preview.revivable}
+        records={revivable}
         family={backupChildren}
       >
         <SwitchRow

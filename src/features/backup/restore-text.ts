@@ -1,4 +1,5 @@
 import type { TaskTexts } from '@/components/step-flow/task-step';
+import { formatEntryCount } from '@/domain/format/count-text';
 import { BackupRefusalError, type BackupRefusalCode } from '@/file-formats/backup/backup';
 import { MAXIMUM_SIZE_MEGABYTES } from '@/file-formats/file-limits';
 
@@ -11,6 +12,16 @@ const REFUSAL_MESSAGES: Record<BackupRefusalCode, string> = {
     'This backup was made by a newer version of the app. Update the app, then open it again.',
   'too-large': `A backup can be up to ${MAXIMUM_SIZE_MEGABYTES} MB and 200,000 entries, and this file is larger.`,
 };
+
+/** A deletion is named in the title, since its list can be below the visible part of the screen. */
+export function getPreviewTitle(addedCount: number, deletedCount: number): string {
+  if (deletedCount === 0) {
+    return addedCount === 0 ? 'No new entries' : `Adds ${formatEntryCount(addedCount)}`;
+  }
+  return addedCount === 0
+    ? `Deletes ${formatEntryCount(deletedCount)}`
+    : `Adds ${formatEntryCount(addedCount)}, deletes\u00a0${deletedCount.toLocaleString()}`;
+}
 
 export const RESTORE_TASK_TEXTS: TaskTexts = {
   source: 'the backup',
