@@ -17,7 +17,7 @@ export interface CsvWriter {
 }
 
 export function createCsvWriter(type: EntryType, context: CsvContext): CsvWriter {
-  const chunks = [CSV_COLUMNS[type].join(',')];
+  const chunks = [BYTE_ORDER_MARK, CSV_COLUMNS[type].join(','), LINE_BREAK];
   let lastEntry: Entry | null = null;
   return {
     appendEntries(entries) {
@@ -26,13 +26,14 @@ export function createCsvWriter(type: EntryType, context: CsvContext): CsvWriter
       );
       // A semicolon or tab is quoted too, since some spreadsheets split on it.
       const quotes = (cell: unknown): boolean => typeof cell === 'string' && /[;\t]/.test(cell);
-      chunks.push(Papa.unparse(rows, { newline: LINE_BREAK, quotes }));
+      // papaparse concatenates cell by cell. `join` copies the result, which frees those pieces.
+      chunks.push([Papa.unparse(rows, { newline: LINE_BREAK, quotes }), LINE_BREAK].join(''));
       lastEntry = entries.at(-1) ?? null;
     },
     getFile: () => ({
       name: CSV_FILE_NAMES[type],
       mimeType: 'text/csv',
-      text: `${BYTE_ORDER_MARK}${chunks.join(LINE_BREAK)}${LINE_BREAK}`,
+      text: chunks.join(''),
     }),
   };
 }
