@@ -64,7 +64,10 @@ test('timer during a contraction', async ({ page }) => {
   await captureScreen(page, 'timer-move-start');
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Eased');
+  await expect(getVisibleText(page, /^Saved/)).toBeVisible();
   await captureScreen(page, 'timer-saved');
+  await getVisibleText(page, /^Tap one to edit/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'timer-recent');
 });
 
 test('timer with the pattern reached', async ({ page }) => {

@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  doneButton: { paddingHorizontal: SPACING.xl },
+  doneButton: { minWidth: 84 },
 });
