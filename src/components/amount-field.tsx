@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 116 },
   amount: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   input: { height: 84, textAlign: 'center' },
-  unit: { marginTop: SPACING.xl },
+  unit: { marginTop: SPACING.xl, marginLeft: 2 },
 });

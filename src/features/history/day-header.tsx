@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/components/environment';
+import { preventBreaksAroundNumbers } from '@/components/line-breaks';
 import { LiveText } from '@/components/live-text';
 import { Text } from '@/components/text';
 import type { EntryType } from '@/domain/entry';
@@ -24,7 +25,7 @@ export function DayHeader({ day, listedType }: DayHeaderProps): ReactElement {
         getText={(now) => formatter.formatRelativeDate(day.date, now)}
       />
       <Text variant="caption" color="textMuted">
-        {describeDayTotals(day, formatter)}
+        {preventBreaksAroundNumbers(describeDayTotals(day, formatter))}
       </Text>
       {typeTotal !== null && listedType !== null && (
         <Text variant="captionBold" color={listedType} style={styles.typeTotal}>

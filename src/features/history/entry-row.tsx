@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ENTRY_GLYPHS } from '@/components/entry-glyphs';
 import { useFormatter } from '@/components/environment';
 import { IconBadge } from '@/components/icon-badge';
+import { preventBreaksAroundNumbers } from '@/components/line-breaks';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { describeEntry, ENTRY_TYPE_LABELS } from '@/domain/format/entry-text';
@@ -25,6 +26,11 @@ export function EntryRow({ item }: { item: EntryItem }): ReactElement {
       ? describeContinuedSleep(entry, item.date, formatter)
       : describeEntry(entry, formatter);
   const time = isContinued ? null : formatter.formatTime(entry.startAt);
+  const timeText = time !== null && (
+    <Text variant="caption" color="textMuted">
+      {time}
+    </Text>
+  );
   return (
     <View
       style={[
@@ -43,14 +49,16 @@ export function EntryRow({ item }: { item: EntryItem }): ReactElement {
         <View
           style={[
             styles.content,
-            hasLargeText && styles.stackedContent,
             !isLastOfDay && [styles.separator, { borderColor: colors.border }],
           ]}
         >
-          <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
-            <Text variant="bodyBold">{title}</Text>
+          <View style={styles.texts}>
+            <View style={styles.titleRow}>
+              <Text variant="bodyBold">{title}</Text>
+              {hasLargeText && timeText}
+            </View>
             <Text variant="caption" color="textMuted">
-              {description}
+              {preventBreaksAroundNumbers(description)}
             </Text>
             {entry.note !== null && (
               <Text variant="caption" numberOfLines={2}>
@@ -58,11 +66,7 @@ export function EntryRow({ item }: { item: EntryItem }): ReactElement {
               </Text>
             )}
           </View>
-          {time !== null && (
-            <Text variant="caption" color="textMuted">
-              {time}
-            </Text>
-          )}
+          {!hasLargeText && timeText}
         </View>
       </Touchable>
     </View>
@@ -84,8 +88,13 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
   separator: { borderBottomWidth: 1 },
   texts: { flex: 1 },
-  stackedTexts: { alignSelf: 'stretch' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

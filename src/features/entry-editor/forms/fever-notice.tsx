@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { Button } from '@/components/button';
 import { useFormatter } from '@/components/environment';
 import { ErrorText } from '@/components/error-text';
+import { preventBreaks } from '@/components/line-breaks';
 import { Notice } from '@/components/notice';
 import { FEVER_THRESHOLD_CELSIUS } from '@/domain/editing/fever';
 import { getDialUrl } from '@/domain/labor/phone-number';
@@ -14,7 +15,7 @@ export function FeverNotice(): ReactElement {
   const { formatTemperature } = useFormatter();
   const phoneNumber = useProfile().careProviderPhoneNumber;
   const [hasCallFailed, setHasCallFailed] = useState(false);
-  const threshold = formatTemperature(FEVER_THRESHOLD_CELSIUS);
+  const threshold = preventBreaks(formatTemperature(FEVER_THRESHOLD_CELSIUS));
   return (
     <Notice
       tone="temperature"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useNowEachMinute } from '@/components/clock-hooks';
 import { useFormatter } from '@/components/environment';
+import { preventBreaks } from '@/components/line-breaks';
 import { Notice } from '@/components/notice';
 import { getLocalDate } from '@/domain/calendar';
 import { isEntryTemplate } from '@/domain/editing/entry-template';
@@ -37,7 +38,7 @@ export function LastDoseNotice({ entry, history }: LastDoseNoticeProps): ReactEl
     const message = `No ${isNew ? 'earlier' : 'other'} dose with this name is logged for ${childName}${period}.`;
     return <Notice tone="medicine" glyph={IconHistory} message={message} />;
   }
-  const lastDoseText = `${childName} last had ${lastDose.name} ${formatTimeAgo(lastDose.startAt, now)}`;
+  const lastDoseText = `${childName} last had ${lastDose.name} ${preventBreaks(formatTimeAgo(lastDose.startAt, now))}`;
   return (
     <Notice
       tone="medicine"
