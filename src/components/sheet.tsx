@@ -39,7 +39,7 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardHeight();
@@ -56,7 +56,7 @@ export function Sheet({
   const header = (
     <View collapsable={false} style={styles.header}>
       <View style={[styles.grabber, { backgroundColor: colors.border }]} />
-      {glyph && <IconBadge glyph={glyph} tone={tone} size={48} />}
+      {glyph && !hasLargeText && <IconBadge glyph={glyph} tone={tone} size={48} />}
       <View style={styles.titles}>
         <Text role="heading" variant={isTitleLong ? 'heading' : 'title'} maximumScale={1.2}>
           {title}

@@ -12,7 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'variant'> {
   value: string;
   onChangeText: (text: string) => void;
   error?: string | null;
-  /** Shown after the value, such as "min". */
+  /** Such as "min". It follows the value, or the label when the field is stacked. */
   unit?: string;
   /** Replaces `label` for screen readers, when several fields share a label. */
   accessibilityLabel?: string;
@@ -32,7 +32,7 @@ export function TextField({
   return (
     <View>
       <View style={isStacked ? styles.stackedField : styles.inlineField}>
-        <Text aria-hidden>{label}</Text>
+        <Text aria-hidden>{isStacked && unit !== undefined ? `${label} (${unit})` : label}</Text>
         <View style={[styles.valueRow, !isStacked && styles.inlineValueRow]}>
           <TextInput
             label={accessibilityLabel}
@@ -45,7 +45,7 @@ export function TextField({
             ]}
             {...inputProps}
           />
-          {unit !== undefined && <Text color="textMuted">{unit}</Text>}
+          {!isStacked && unit !== undefined && <Text color="textMuted">{unit}</Text>}
         </View>
       </View>
       <ErrorText message={error} />
