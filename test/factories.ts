@@ -54,7 +54,14 @@ export function createSession(overrides: Partial<ContractionSession> = {}): Cont
 export function createContraction(overrides: Partial<Contraction> = {}): Contraction {
   const base = createBaseFields(overrides.startAt);
   const endAt = base.startAt + MS_PER_MINUTE;
-  return { ...base, type: 'contraction', childId: null, sessionId: SESSION_ID, endAt, ...overrides };
+  return {
+    ...base,
+    type: 'contraction',
+    childId: null,
+    sessionId: SESSION_ID,
+    endAt,
+    ...overrides,
+  };
 }
 
 export function createNursingFeed(overrides: Partial<NursingFeed> = {}): NursingFeed {
@@ -94,7 +101,14 @@ export function createSleep(overrides: Partial<Sleep> = {}): Sleep {
 
 export function createDiaper(overrides: Partial<Diaper> = {}): Diaper {
   const base = createBaseFields(overrides.startAt);
-  return { ...base, type: 'diaper', childId: CHILD_ID, kind: 'wet', stoolColor: null, ...overrides };
+  return {
+    ...base,
+    type: 'diaper',
+    childId: CHILD_ID,
+    kind: 'wet',
+    stoolColor: null,
+    ...overrides,
+  };
 }
 
 export function createGrowthMeasurement(
