@@ -20,7 +20,7 @@ export function createFakeEntitlementService(
     storeBilling,
     reportError,
     async presentPaywall() {
-      return (await service.purchase('yearly')) === 'purchased' ? 'purchased' : 'declined';
+      return (await service.purchasePlan('yearly')) === 'purchased' ? 'purchased' : 'declined';
     },
   });
   return service;

@@ -62,7 +62,7 @@ export function createFakeStoreBilling(options: FakeStoreOptions = {}): FakeStor
   }
 
   /** Never settles while the store is slow, and rejects while it is offline. */
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (outcome === 'slow') {
       await new Promise(() => undefined);
     }
@@ -92,7 +92,7 @@ export function createFakeStoreBilling(options: FakeStoreOptions = {}): FakeStor
 
   return {
     async fetchProducts() {
-      await connect();
+      await connectToStore();
       return PRODUCTS;
     },
     async queryOwnership() {
@@ -100,12 +100,12 @@ export function createFakeStoreBilling(options: FakeStoreOptions = {}): FakeStor
       if (outcome === 'offline') {
         return 'none';
       }
-      await connect();
+      await connectToStore();
       return ownership;
     },
     requestPurchase,
     async syncPurchases() {
-      await connect();
+      await connectToStore();
       if (outcome === 'restorable') {
         setOwnership('active');
       }
@@ -113,7 +113,7 @@ export function createFakeStoreBilling(options: FakeStoreOptions = {}): FakeStor
     },
     async finishTransactions() {
       if (hasUnfinishedTransaction) {
-        await connect();
+        await connectToStore();
         hasUnfinishedTransaction = false;
       }
     },
@@ -122,7 +122,7 @@ export function createFakeStoreBilling(options: FakeStoreOptions = {}): FakeStor
       return () => listeners.delete(listener);
     },
     async openSubscriptionSettings() {
-      await connect();
+      await connectToStore();
       hasOpenedSubscriptionSettings = true;
     },
     setOutcome,

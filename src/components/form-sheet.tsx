@@ -42,7 +42,7 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const navigation = useNavigation();
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSaved = status === 'saved';
   const handleSaved = useEffectEvent(onSaved);
@@ -58,7 +58,7 @@ export function FormSheet({
   /** A tap on another control while the sheet is closing must not write a second time. */
   function submitForm(save: () => Promise<SubmissionResult>): void {
     if (!isSaved) {
-      void submit(save);
+      void submitSave(save);
     }
   }
 
@@ -74,7 +74,7 @@ export function FormSheet({
         align="center"
       />
       {renderSaveControls?.(submitForm) ?? (
-        <Button label={saveLabel} isDisabled={isSaved} onPress={() => submit(onSave)} />
+        <Button label={saveLabel} isDisabled={isSaved} onPress={() => submitSave(onSave)} />
       )}
     </View>
   );

@@ -45,10 +45,10 @@ export function TimeDialog({
 }: TimeDialogProps): ReactElement {
   const [pickedInstant, setPickedInstant] = useState(initialInstant);
   const [issueCode, setIssueCode] = useState<ValidationCode | null>(null);
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
 
   function saveInstant(instant: number): Promise<void> {
-    return submit(async () => {
+    return submitSave(async () => {
       try {
         await onSave(instant);
       } catch (error) {

@@ -10,14 +10,14 @@ export const SAVE_FAILURE_MESSAGE = 'Couldn’t save. What you entered is still 
 interface Submission {
   status: SubmissionStatus;
   /** Runs `save` unless one is in progress. A rejection sets `status` to `failed`. */
-  submit: (save: () => Promise<SubmissionResult>) => Promise<void>;
+  submitSave: (save: () => Promise<SubmissionResult>) => Promise<void>;
 }
 
 export function useSubmission(): Submission {
   const [status, setStatus] = useState<SubmissionStatus>('idle');
   const isPendingRef = useRef(false);
 
-  async function submit(save: () => Promise<SubmissionResult>): Promise<void> {
+  async function submitSave(save: () => Promise<SubmissionResult>): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
@@ -32,5 +32,5 @@ export function useSubmission(): Submission {
     setStatus(nextStatus);
   }
 
-  return { status, submit };
+  return { status, submitSave };
 }

@@ -70,7 +70,7 @@ export function createExpoIapStoreBilling(
   }
 
   /** Runs before every call, because Google Play can drop the connection at any time. */
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     // initConnection delivers the events that the store has queued, so the listeners come first.
     if (!hasEventListeners) {
       iap.purchaseUpdatedListener(handlePurchaseUpdate);
@@ -83,7 +83,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function fetchProducts(): Promise<PurchasableProduct[]> {
-    await connect();
+    await connectToStore();
     const storeProducts = (await iap.fetchProducts({ skus: PRODUCT_IDS, type: 'subs' })) ?? [];
     const fetchedProducts = storeProducts.flatMap((product) => toPurchasableProduct(product) ?? []);
     if (fetchedProducts.length === 0) {
@@ -99,7 +99,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function queryOwnership(): Promise<Ownership> {
-    await connect();
+    await connectToStore();
     if (isIos) {
       const subscriptions = await iap.getActiveSubscriptions(PRODUCT_IDS);
       const now = clock.getNow();
@@ -133,7 +133,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function requestPurchase(plan: SubscriptionPlan): Promise<PurchaseOutcome> {
-    await connect();
+    await connectToStore();
     const product = products.find((candidate) => candidate.plan === plan);
     if (!product) {
       throw new Error(`plan must be one that fetchProducts returned, received ${plan}`);
@@ -144,7 +144,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function syncPurchases(): Promise<'synced' | 'cancelled'> {
-    await connect();
+    await connectToStore();
     try {
       await iap.restorePurchases();
       return 'synced';
@@ -157,7 +157,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function finishTransactions(): Promise<void> {
-    await connect();
+    await connectToStore();
     const purchases = isIos ? await iap.getPendingTransactionsIOS() : await queryAndroidPurchases();
     for (const purchase of purchases.filter(isUnacknowledged)) {
       unfinishedPurchasesById.set(purchase.id, purchase);
@@ -170,7 +170,7 @@ export function createExpoIapStoreBilling(
   }
 
   async function openSubscriptionSettings(): Promise<void> {
-    await connect();
+    await connectToStore();
     const [purchase] = isIos ? [] : await queryAndroidPurchases();
     await iap.deepLinkToSubscriptions({
       skuAndroid: purchase?.productId,

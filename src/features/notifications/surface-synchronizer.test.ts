@@ -20,8 +20,8 @@ function createFixture() {
   const showTimers = jest.spyOn(presenter, 'showTimers');
   const onError = jest.fn();
   const synchronizer = createSurfaceSynchronizer(presenter, onError);
-  function synchronize(data: AppData, now = DEFAULT_NOW): Promise<void> {
-    synchronizer.synchronize(data, DEFAULT_FORMATTER, now);
+  function synchronizeSurfaces(data: AppData, now = DEFAULT_NOW): Promise<void> {
+    synchronizer.synchronizeSurfaces(data, DEFAULT_FORMATTER, now);
     return waitForDeliveries();
   }
   function getDeliveredCaptions() {
@@ -31,7 +31,7 @@ function createFixture() {
   }
   return {
     synchronizer,
-    synchronize,
+    synchronizeSurfaces,
     showWidgetTimeline,
     showTimers,
     onError,
@@ -41,38 +41,38 @@ function createFixture() {
 
 describe('createSurfaceSynchronizer', () => {
   it('delivers an empty surface at launch, to remove what an earlier process left', async () => {
-    const { synchronize, showTimers } = createFixture();
+    const { synchronizeSurfaces, showTimers } = createFixture();
 
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
     expect(showTimers.mock.calls).toEqual([[[]]]);
   });
 
   it('skips a surface that has not changed a minute later', async () => {
-    const { synchronize, getDeliveredCaptions } = createFixture();
-    await synchronize(createPregnancy());
+    const { synchronizeSurfaces, getDeliveredCaptions } = createFixture();
+    await synchronizeSurfaces(createPregnancy());
 
-    await synchronize(createPregnancy(), DEFAULT_NOW + 60_000);
+    await synchronizeSurfaces(createPregnancy(), DEFAULT_NOW + 60_000);
 
     expect(getDeliveredCaptions()).toEqual(['70 days to go']);
   });
 
   it('delivers an unchanged surface after invalidate', async () => {
-    const { synchronizer, synchronize, getDeliveredCaptions } = createFixture();
-    await synchronize(createPregnancy());
+    const { synchronizer, synchronizeSurfaces, getDeliveredCaptions } = createFixture();
+    await synchronizeSurfaces(createPregnancy());
 
     synchronizer.invalidate();
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
     expect(getDeliveredCaptions()).toEqual(['70 days to go', '70 days to go']);
   });
 
   it('delivers only the last change that arrived during a delivery', async () => {
-    const { synchronize, getDeliveredCaptions } = createFixture();
+    const { synchronizeSurfaces, getDeliveredCaptions } = createFixture();
 
     await Promise.all(
       ['2027-03-22', '2027-03-23', '2027-03-24'].map((dueDate) =>
-        synchronize(createPregnancy(dueDate)),
+        synchronizeSurfaces(createPregnancy(dueDate)),
       ),
     );
 
@@ -80,30 +80,30 @@ describe('createSurfaceSynchronizer', () => {
   });
 
   it('reports a failed delivery', async () => {
-    const { synchronize, showWidgetTimeline, onError } = createFixture();
+    const { synchronizeSurfaces, showWidgetTimeline, onError } = createFixture();
     showWidgetTimeline.mockRejectedValueOnce(new Error('widget failure'));
 
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
     expect(onError.mock.calls).toEqual([[new Error('widget failure')]]);
   });
 
   it('retries a failed delivery at the next change of state', async () => {
-    const { synchronize, showWidgetTimeline, getDeliveredCaptions } = createFixture();
+    const { synchronizeSurfaces, showWidgetTimeline, getDeliveredCaptions } = createFixture();
     showWidgetTimeline.mockRejectedValueOnce(new Error('widget failure'));
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
     expect(getDeliveredCaptions()).toEqual(['70 days to go', '70 days to go']);
   });
 
   it('updates the widgets while the timer delivery hangs', async () => {
-    const { synchronize, showTimers, getDeliveredCaptions } = createFixture();
+    const { synchronizeSurfaces, showTimers, getDeliveredCaptions } = createFixture();
     showTimers.mockReturnValue(new Promise(() => undefined));
-    await synchronize(createPregnancy());
+    await synchronizeSurfaces(createPregnancy());
 
-    await synchronize(createPregnancy('2027-03-23'));
+    await synchronizeSurfaces(createPregnancy('2027-03-23'));
 
     expect(getDeliveredCaptions()).toEqual(['70 days to go', '71 days to go']);
   });

@@ -7,8 +7,8 @@ import { createDeliveryQueue } from './delivery-queue';
 
 export interface SurfaceSynchronizer {
   /** Delivers the surfaces that have changed. It neither throws nor waits for the presenter. */
-  synchronize: (data: AppData, formatter: Formatter, now: number) => void;
-  /** Makes the next `synchronize` deliver every surface. */
+  synchronizeSurfaces: (data: AppData, formatter: Formatter, now: number) => void;
+  /** Makes the next `synchronizeSurfaces` deliver every surface. */
   invalidate: () => void;
 }
 
@@ -22,7 +22,7 @@ export function createSurfaceSynchronizer(
   const reminderQueue = createDeliveryQueue(presenter.scheduleReminders, onError);
 
   return {
-    synchronize(data, formatter, now) {
+    synchronizeSurfaces(data, formatter, now) {
       try {
         const { timers, widgetTimeline, reminders } = deriveSystemSurfaces(data, formatter, now);
         timerQueue.enqueue(timers);

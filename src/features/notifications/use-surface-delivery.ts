@@ -20,7 +20,7 @@ export function useSurfaceDelivery(): void {
 
   useEffect(() => {
     if (state.readError === null) {
-      synchronizer.synchronize(state, formatter, clock.getNow());
+      synchronizer.synchronizeSurfaces(state, formatter, clock.getNow());
     }
   }, [synchronizer, state, formatter, clock]);
 

@@ -19,7 +19,7 @@ export function DeleteAllDataSheet(): ReactElement {
   const { fileSharer } = useServices();
   const runCommand = useRunCommand();
   const { dismissConfirmation } = useConfirmation();
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
   const [typedText, setTypedText] = useState('');
   const isConfirmed = typedText.trim().toUpperCase() === CONFIRMATION_WORD;
 
@@ -49,7 +49,7 @@ export function DeleteAllDataSheet(): ReactElement {
             variant="tinted"
             tone="danger"
             isBusy={status === 'pending'}
-            onPress={() => submit(deleteIfConfirmed)}
+            onPress={() => submitSave(deleteIfConfirmed)}
           />
         </>
       }

@@ -52,7 +52,7 @@ describe('purchase', () => {
   it('stores only the flag and the time of the check', async () => {
     const { service, database } = await createService('purchased');
 
-    await service.purchase('monthly');
+    await service.purchasePlan('monthly');
 
     expect(await database.entitlement.findAll()).toEqual([
       { id: 'entitlement', pro: true, checkedAt: DEFAULT_NOW, updatedAt: DEFAULT_NOW },
@@ -62,7 +62,7 @@ describe('purchase', () => {
   it('finishes the transaction', async () => {
     const { service, store } = await createService('purchased');
 
-    await service.purchase('monthly');
+    await service.purchasePlan('monthly');
 
     expect(store.hasUnfinishedTransaction()).toBe(false);
   });
@@ -71,7 +71,7 @@ describe('purchase', () => {
     const { service, store, database } = await createService('purchased');
     jest.spyOn(database.entitlement, 'write').mockRejectedValueOnce(new Error('disk is full'));
 
-    await expect(service.purchase('monthly')).rejects.toThrow('disk is full');
+    await expect(service.purchasePlan('monthly')).rejects.toThrow('disk is full');
 
     expect(store.hasUnfinishedTransaction()).toBe(true);
   });
@@ -81,7 +81,7 @@ describe('purchase', () => {
     const error = new Error('service-error');
     jest.spyOn(store, 'finishTransactions').mockRejectedValueOnce(error);
 
-    expect(await service.purchase('monthly')).toBe('purchased');
+    expect(await service.purchasePlan('monthly')).toBe('purchased');
     expect(reportError).toHaveBeenCalledWith(error);
   });
 
@@ -93,7 +93,7 @@ describe('purchase', () => {
       return 'cancelled';
     });
 
-    const outcome = service.purchase('yearly');
+    const outcome = service.purchasePlan('yearly');
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(await outcome).toBe('cancelled');
@@ -168,7 +168,7 @@ describe('refreshStatus', () => {
   it('does not revoke a purchase that completes during the check', async () => {
     const { service, store } = await createService('purchased');
     jest.spyOn(store, 'queryOwnership').mockImplementationOnce(async (): Promise<Ownership> => {
-      await service.purchase('yearly');
+      await service.purchasePlan('yearly');
       return 'none';
     });
 
@@ -193,7 +193,7 @@ describe('restore', () => {
 
   it('recovers a purchase after the database is erased', async () => {
     const { service, database } = await createService('purchased');
-    await service.purchase('yearly');
+    await service.purchasePlan('yearly');
     await database.erase();
 
     await service.restore();

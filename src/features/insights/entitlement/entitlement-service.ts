@@ -26,7 +26,7 @@ export interface EntitlementService {
   refreshStatus: () => Promise<StoreCheck>;
   restore: () => Promise<StoreCheck | 'cancelled'>;
   fetchProducts: () => Promise<SubscriptionProduct[] | StoreFailure>;
-  purchase: (plan: SubscriptionPlan) => Promise<PurchaseOutcome>;
+  purchasePlan: (plan: SubscriptionPlan) => Promise<PurchaseOutcome>;
 }
 
 export interface EntitlementDependencies {
@@ -97,7 +97,7 @@ export function createEntitlementService({
     return syncResult === 'synced' ? refreshStatus() : syncResult;
   }
 
-  async function purchase(plan: SubscriptionPlan): Promise<PurchaseOutcome> {
+  async function purchasePlan(plan: SubscriptionPlan): Promise<PurchaseOutcome> {
     const outcome = await storeBilling.requestPurchase(plan).catch((error: unknown) => {
       reportError(error);
       return 'unreachable' as const;
@@ -114,5 +114,5 @@ export function createEntitlementService({
     return { result: isEntitled ? ('skipped' as const) : await presentPaywall(placement) };
   }
 
-  return { register, getStatus, refreshStatus, restore, fetchProducts, purchase };
+  return { register, getStatus, refreshStatus, restore, fetchProducts, purchasePlan };
 }

@@ -54,7 +54,7 @@ export function usePurchase(onClose: (result: PaywallResult) => void): Purchase 
 
   function purchasePlan(plan: SubscriptionPlan): void {
     setStatus('purchasing');
-    service.purchase(plan).then(handleOutcome, (error: unknown) => {
+    service.purchasePlan(plan).then(handleOutcome, (error: unknown) => {
       console.warn(error);
       setStatus('unsaved');
     });

@@ -15,10 +15,10 @@ const PATTERN_CHOICES = createChoices(LABOR_PATTERNS, PATTERN_LABELS);
 
 export function PatternChoice({ pattern }: { pattern: LaborPattern }): ReactElement {
   const runCommand = useRunCommand();
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
 
   function changePattern(nextPattern: LaborPattern): Promise<void> {
-    return submit(async () => {
+    return submitSave(async () => {
       await runCommand((context) => changeLaborPattern(context, nextPattern));
       return 'saved';
     });

@@ -23,13 +23,13 @@ interface StillGoingDialogProps {
 export function StillGoingDialog({ contraction, onContinue }: StillGoingDialogProps): ReactElement {
   const { showConfirmation } = useConfirmation();
   const { recordEnd, removeContraction } = useContractionActions();
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
   const now = useNowEachMinute();
   const [isEnteringLength, setIsEnteringLength] = useState(false);
   const { startAt } = contraction;
 
   function submitAction(action: () => Promise<Confirmation>): Promise<void> {
-    return submit(async () => {
+    return submitSave(async () => {
       showConfirmation(await action());
       return 'saved';
     });

@@ -21,12 +21,12 @@ interface WatersFormProps {
 export function WatersForm({ watersBrokeAt, onClose }: WatersFormProps): ReactElement {
   const { clock } = useEnvironment();
   const runCommand = useRunCommand();
-  const { status, submit } = useSubmission();
+  const { status, submitSave } = useSubmission();
   const [pickedAt, setPickedAt] = useState(watersBrokeAt);
   const [timeError, setTimeError] = useState<string | null>(null);
 
   function submitCommand(command: Command<void>): Promise<void> {
-    return submit(async () => {
+    return submitSave(async () => {
       await runCommand(command);
       onClose();
       return 'saved';
